@@ -1,0 +1,70 @@
+/**
+ * The script at index N upgrades the schema from user_version N to N + 1.
+ * Append new scripts; never change one that has been released.
+ */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE categories (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    sort_order INTEGER NOT NULL
+  ) STRICT;
+
+  CREATE TABLE topics (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    icon TEXT NOT NULL,
+    color TEXT NOT NULL,
+    unit TEXT NOT NULL,
+    record_type TEXT NOT NULL,
+    note_optional INTEGER NOT NULL,
+    cumulative INTEGER NOT NULL,
+    default_value REAL,
+    category_id TEXT REFERENCES categories (id) ON DELETE SET NULL,
+    template_key TEXT,
+    reminder_enabled INTEGER NOT NULL,
+    reminder_minutes INTEGER NOT NULL,
+    reminder_text TEXT NOT NULL,
+    sort_order INTEGER NOT NULL,
+    created_at INTEGER NOT NULL,
+    updated_at INTEGER NOT NULL
+  ) STRICT;
+
+  CREATE TABLE records (
+    id TEXT PRIMARY KEY,
+    topic_id TEXT NOT NULL REFERENCES topics (id) ON DELETE CASCADE,
+    logged_at INTEGER NOT NULL,
+    value REAL,
+    note TEXT,
+    search_text TEXT, -- the note, case-folded in JavaScript because SQLite folds only ASCII
+    created_at INTEGER NOT NULL,
+    updated_at INTEGER NOT NULL
+  ) STRICT;
+
+  -- Gives the timeline order and covers every aggregate.
+  CREATE INDEX records_by_time ON records (topic_id, logged_at, created_at, id, value);
+  -- Finds the highest and lowest values, and numbers in search.
+  CREATE INDEX records_by_value ON records (topic_id, value, logged_at) WHERE value IS NOT NULL;
+  -- Lets search scan notes newest first without reading the table.
+  CREATE INDEX records_by_note ON records (logged_at, search_text) WHERE search_text IS NOT NULL;
+
+  CREATE TABLE settings (
+    key TEXT PRIMARY KEY,
+    value TEXT NOT NULL -- JSON
+  ) STRICT;
+
+  -- No foreign keys below: these rows outlive their topic so that a notification can be
+  -- cancelled and a widget can say that its topic was deleted.
+  CREATE TABLE scheduled_reminders (
+    topic_id TEXT PRIMARY KEY,
+    notification_id TEXT NOT NULL,
+    fire_at INTEGER NOT NULL
+  ) STRICT;
+
+  CREATE TABLE widget_configs (
+    widget_id TEXT PRIMARY KEY,
+    kind TEXT NOT NULL,
+    topic_ids TEXT NOT NULL -- JSON array
+  ) STRICT
+  `,
+];

@@ -1,0 +1,21 @@
+import { MINUTE_MS } from "./periods";
+import type { Topic } from "./topics";
+
+/** `latestLoggedAt` includes scheduled records. Null without a reminder or a record. */
+export function getReminderDueAt(
+  topic: Pick<Topic, "reminderEnabled" | "reminderMinutes">,
+  latestLoggedAt: number | null,
+): number | null {
+  if (!topic.reminderEnabled || latestLoggedAt === null) return null;
+  return latestLoggedAt + topic.reminderMinutes * MINUTE_MS;
+}
+
+/** The elapsed fraction (0–1) of the reminder interval that ends at `dueAt`. */
+export function getReminderProgress(
+  topic: Pick<Topic, "reminderMinutes">,
+  dueAt: number,
+  now: number,
+): number {
+  const remainingFraction = (dueAt - now) / (topic.reminderMinutes * MINUTE_MS);
+  return Math.min(1, Math.max(0, 1 - remainingFraction));
+}
