@@ -1,3 +1,4 @@
+export * from "./backupProtocol";
 export * from "./buckets";
 export * from "./categories";
 export * from "./decimals";
