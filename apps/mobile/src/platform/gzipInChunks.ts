@@ -1,6 +1,6 @@
 import { Gzip } from "fflate";
 
-const CHUNK_BYTES = 32 * 1024;
+const CHUNK_BYTES = 16 * 1024;
 
 /** Compresses `bytes`, yielding to the event loop between chunks so that the UI stays responsive. */
 export async function gzipInChunks(bytes: Uint8Array): Promise<ArrayBuffer> {
