@@ -79,7 +79,7 @@ export function createDatabase(
     return runExclusively(async () => {
       connection ??= await openConnection();
       if (!isMigrated) {
-        await connection.runScript("PRAGMA foreign_keys = ON");
+        await connection.runScript("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON");
         await applyMigrations(connection, migrations);
         isMigrated = true;
       }

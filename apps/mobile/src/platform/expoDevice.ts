@@ -1,0 +1,53 @@
+import { reloadAppAsync } from "expo";
+import { setStringAsync } from "expo-clipboard";
+import Constants from "expo-constants";
+import { getRandomValues, randomUUID } from "expo-crypto";
+import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
+import { getCalendars, getLocales, Weekday } from "expo-localization";
+import { Appearance, AppState, I18nManager, Share } from "react-native";
+
+import type { Device, DeviceLocale } from "./device";
+
+function getLocale(): DeviceLocale {
+  const locales = getLocales();
+  const [calendar] = getCalendars();
+  return {
+    languageTags: locales.map((locale) => locale.languageTag),
+    hour24: calendar.uses24hourClock ?? true,
+    weekStart: calendar.firstWeekday === Weekday.MONDAY || !calendar.firstWeekday ? "mon" : "sun",
+    usesUsMeasurements: locales[0].measurementSystem === "us",
+    currencySymbol: locales[0].currencySymbol ?? "",
+  };
+}
+
+async function setLayoutDirection(isRightToLeft: boolean): Promise<void> {
+  I18nManager.allowRTL(isRightToLeft);
+  I18nManager.forceRTL(isRightToLeft);
+  if (I18nManager.isRTL !== isRightToLeft) await reloadAppAsync("Layout direction changed");
+}
+
+export const expoDevice: Device = {
+  appVersion: Constants.expoConfig?.version ?? "",
+  getLocale,
+  createId: randomUUID,
+  getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+  playHaptic: () => impactAsync(ImpactFeedbackStyle.Medium),
+  copyText: async (text) => {
+    await setStringAsync(text);
+  },
+  shareText: async (text) => {
+    await Share.share({ message: text });
+  },
+  setSystemTheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
+  setLayoutDirection,
+};
+
+/** Hermes caches the time zone at start-up, so days would be wrong after travelling. */
+export function reloadOnTimeZoneChange(): void {
+  const initialTimeZone = getCalendars()[0].timeZone;
+  AppState.addEventListener("change", (state) => {
+    if (state === "active" && getCalendars()[0].timeZone !== initialTimeZone) {
+      void reloadAppAsync("Time zone changed");
+    }
+  });
+}

@@ -1,0 +1,5 @@
+import type { ReminderScheduler } from "./reminderScheduler";
+
+export function createExpoReminderScheduler(): ReminderScheduler {
+  return {};
+}

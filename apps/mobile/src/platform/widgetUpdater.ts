@@ -1,0 +1,4 @@
+export type WidgetUpdater = {
+  /** Redraws every home-screen widget from the database. */
+  updateWidgets(): Promise<void>;
+};

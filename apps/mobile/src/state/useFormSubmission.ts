@@ -1,0 +1,40 @@
+import { type RefObject, useRef, useState } from "react";
+
+import { useServices } from "./servicesContext";
+import { getWriteErrorMessage } from "./toastStore";
+
+type FormSubmission = {
+  /** Runs `write`, then `onSuccess`. Ignored while a write is running, and after one succeeds. */
+  submitWrite<Result>(
+    write: () => Promise<Result>,
+    onSuccess: (result: Result) => void,
+  ): Promise<void>;
+  isFinishedRef: RefObject<boolean>;
+  errorMessage: string | undefined;
+};
+
+/** The write that ends a form. After a failure the form stays open and can be submitted again. */
+export function useFormSubmission(): FormSubmission {
+  const { logError } = useServices();
+  const isRunningRef = useRef(false);
+  const isFinishedRef = useRef(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  const submitWrite: FormSubmission["submitWrite"] = async (write, onSuccess) => {
+    if (isRunningRef.current || isFinishedRef.current) return;
+    isRunningRef.current = true;
+    await write().then(
+      (result) => {
+        isFinishedRef.current = true;
+        onSuccess(result);
+      },
+      (error) => {
+        logError("Form submission failed", error);
+        setErrorMessage(getWriteErrorMessage(error));
+      },
+    );
+    isRunningRef.current = false;
+  };
+
+  return { submitWrite, isFinishedRef, errorMessage };
+}
