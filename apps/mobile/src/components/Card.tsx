@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { View, type ViewProps } from "react-native";
+
+const SOFT_SHADOW = { boxShadow: "0 1px 3px rgba(28, 25, 23, 0.06)" };
+
+export function Card({ className = "", style, ...viewProps }: ViewProps): ReactElement {
+  return (
+    <View
+      className={`rounded-card border border-border bg-surface ${className}`}
+      style={[SOFT_SHADOW, style]}
+      {...viewProps}
+    />
+  );
+}
+
+type CardSliceProps = ViewProps & { isFirst: boolean; isLast: boolean };
+
+/** One row of a card that a virtualised list draws row by row. */
+export function CardSlice({
+  isFirst,
+  isLast,
+  className = "",
+  ...viewProps
+}: CardSliceProps): ReactElement {
+  const topClasses = isFirst ? "rounded-t-card border-t" : "";
+  const bottomClasses = isLast ? "rounded-b-card border-b" : "";
+  return (
+    <View
+      className={`overflow-hidden border-border border-x bg-surface ${topClasses} ${bottomClasses} ${className}`}
+      {...viewProps}
+    />
+  );
+}

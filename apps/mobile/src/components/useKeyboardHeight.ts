@@ -1,0 +1,22 @@
+import { useEffect, useState } from "react";
+import { Keyboard, Platform } from "react-native";
+
+export function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    // Android emits only the "did" events.
+    const phase = Platform.OS === "ios" ? "Will" : "Did";
+    const subscriptions = [
+      Keyboard.addListener(`keyboard${phase}Show`, (event) =>
+        setHeight(event.endCoordinates.height),
+      ),
+      Keyboard.addListener(`keyboard${phase}Hide`, () => setHeight(0)),
+    ];
+    return () => {
+      for (const subscription of subscriptions) subscription.remove();
+    };
+  }, []);
+
+  return height;
+}

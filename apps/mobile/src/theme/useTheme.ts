@@ -1,0 +1,25 @@
+import { isRightToLeft } from "@meantime/i18n";
+import { useColorScheme } from "react-native";
+
+import { useSettings } from "../state/settingsStore";
+import { COLORS, type ColorScheme, type Colors } from "./colors";
+import { getTopicPalette, type TopicPalette } from "./topicColors";
+
+export function useResolvedScheme(): ColorScheme {
+  const { theme } = useSettings();
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  return theme === "system" ? systemScheme : theme;
+}
+
+/** For props that take a colour. Prefer a class such as `bg-surface` where one applies. */
+export function useColors(): Colors {
+  return COLORS[useResolvedScheme()];
+}
+
+export function useTopicPalette(storedColor: string): TopicPalette {
+  return getTopicPalette(storedColor, useResolvedScheme());
+}
+
+export function useIsRightToLeft(): boolean {
+  return isRightToLeft(useSettings().language);
+}
