@@ -1,0 +1,3 @@
+export function CloudBackupBanner(): null {
+  return null;
+}

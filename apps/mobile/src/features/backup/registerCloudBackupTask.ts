@@ -1,0 +1,3 @@
+import type { AppServices } from "../../platform/appServices";
+
+export function registerCloudBackupTask(_services: AppServices): void {}

@@ -1,0 +1,79 @@
+import { getOneTapValue } from "@meantime/domain";
+import { useNavigation } from "@react-navigation/native";
+import Plus from "lucide-react-native/icons/plus";
+import { memo, type ReactElement } from "react";
+import { Trans, useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { IconButton } from "../../components/IconButton";
+import { TopicIcon } from "../../components/TopicIcon";
+import { Touchable } from "../../components/Touchable";
+import { useColors } from "../../theme/useTheme";
+import type { TopicSummary } from "../../usecases/topicSummaries";
+import { OneTapButton } from "./OneTapButton";
+import { useTopicCard } from "./useTopicCard";
+
+export const TopicCard = memo(function TopicCard({
+  summary,
+}: {
+  summary: TopicSummary;
+}): ReactElement {
+  const { t } = useTranslation(["topics", "common"]);
+  const navigation = useNavigation();
+  const { surfaceMuted } = useColors();
+  const { topic } = summary;
+  const { timeSince, detail, overdue, reminderProgress, spokenSummary } = useTopicCard(summary);
+  const oneTapValue = getOneTapValue(topic);
+
+  return (
+    <Card className="mb-2 flex-row flex-wrap items-center justify-end pe-3">
+      <Touchable
+        aria-label={topic.name}
+        aria-valuetext={spokenSummary}
+        onPress={() => navigation.navigate("TopicDetail", { topicId: topic.id })}
+        className="min-h-20 shrink grow basis-[184px] flex-row items-center gap-3 py-2 ps-3 pe-1"
+      >
+        <TopicIcon topic={topic} size={48} progress={reminderProgress} />
+        <View className="flex-1">
+          <AppText variant="label" weight="medium" numberOfLines={2}>
+            {topic.name}
+          </AppText>
+          {timeSince === null ? (
+            <AppText weight="semibold" tone="secondary">
+              {t("common:noLogsYet")}
+            </AppText>
+          ) : (
+            <AppText variant="caption" tone="secondary" className="leading-[26px]">
+              <Trans
+                i18nKey="agoEmphasised"
+                values={{ duration: timeSince }}
+                components={{ strong: <AppText variant="figure" weight="semibold" /> }}
+              />
+            </AppText>
+          )}
+          <View className="flex-row flex-wrap gap-x-1.5">
+            <AppText variant="caption" tone="secondary" numberOfLines={2} className="shrink">
+              {detail}
+            </AppText>
+            {overdue !== null && (
+              <AppText variant="caption" weight="semibold" tone="accent" className="shrink">
+                {overdue}
+              </AppText>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <View className="max-w-full flex-row gap-1.5 py-2">
+        {oneTapValue !== null && <OneTapButton topic={topic} value={oneTapValue} />}
+        <IconButton
+          icon={Plus}
+          label={t("home.addLog", { name: topic.name })}
+          backgroundColor={surfaceMuted}
+          onPress={() => navigation.navigate("RecordEditor", { topicId: topic.id })}
+        />
+      </View>
+    </Card>
+  );
+});

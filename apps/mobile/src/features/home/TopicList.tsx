@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "../../components/Button";
+import { SectionHeader } from "../../components/SectionHeader";
+import type { TopicSection, TopicSummary } from "../../usecases/topicSummaries";
+import { TopicCard } from "./TopicCard";
+
+/** The floating button and a toast above it. */
+const BOTTOM_CLEARANCE = 96;
+const FLOATING_SHADOW = { boxShadow: "0 6px 16px rgba(0, 0, 0, 0.22)" };
+
+type ListItem =
+  | { type: "header"; key: string; categoryName: string | undefined }
+  | { type: "topic"; key: string; summary: TopicSummary };
+
+function toListItems({ category, summaries }: TopicSection): ListItem[] {
+  return [
+    { type: "header", key: `category:${category?.id}`, categoryName: category?.name },
+    ...summaries.map((summary) => ({ type: "topic" as const, key: summary.topic.id, summary })),
+  ];
+}
+
+function ListRow({ item }: { item: ListItem }): ReactElement {
+  const { t } = useTranslation();
+  if (item.type === "topic") return <TopicCard summary={item.summary} />;
+  return (
+    <View className="-mt-2">
+      <SectionHeader title={item.categoryName ?? t("uncategorised")} />
+    </View>
+  );
+}
+
+export function TopicList({ sections }: { sections: TopicSection[] }): ReactElement {
+  const { t } = useTranslation("topics");
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const items = useMemo(() => sections.flatMap(toListItems), [sections]);
+  const canReorder = sections.some((section) => section.summaries.length > 1);
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <ListRow item={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + BOTTOM_CLEARANCE }}
+        ListFooterComponent={
+          canReorder ? (
+            <Button
+              label={t("home.reorder")}
+              variant="plain"
+              icon={ArrowUpDown}
+              onPress={() => navigation.navigate("ReorderTopics")}
+            />
+          ) : null
+        }
+      />
+      <View
+        className="absolute max-w-[90%] self-center rounded-full bg-background"
+        style={[FLOATING_SHADOW, { bottom: bottom + 16 }]}
+      >
+        <Button
+          label={t("home.newTopic")}
+          icon={Plus}
+          isPill
+          onPress={() => navigation.navigate("TemplatePicker")}
+        />
+      </View>
+    </>
+  );
+}

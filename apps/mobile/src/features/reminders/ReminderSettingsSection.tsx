@@ -1,0 +1,3 @@
+export function ReminderSettingsSection(): null {
+  return null;
+}

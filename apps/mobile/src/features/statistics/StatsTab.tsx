@@ -1,0 +1,5 @@
+import type { Topic } from "@meantime/domain";
+
+export function StatsTab(_props: { topic: Topic }): null {
+  return null;
+}

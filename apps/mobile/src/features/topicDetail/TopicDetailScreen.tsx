@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "../../app/routes";
+import { MissingItemRedirect } from "../../components/MissingItemRedirect";
+import { QueryView } from "../../components/QueryView";
+import { Screen, ScreenHeader } from "../../components/Screen";
+import { useDatabaseQuery } from "../../state/useDatabaseQuery";
+import { loadTopicSummary } from "../../usecases/topicSummaries";
+import { TopicHeader } from "./TopicHeader";
+import { TopicTabs } from "./TopicTabs";
+
+export function TopicDetailScreen({ route }: ScreenProps<"TopicDetail">): ReactElement {
+  const { t } = useTranslation();
+  const { topicId, recordId } = route.params;
+  const query = useDatabaseQuery(["topicSummary", topicId], (executor, now) =>
+    loadTopicSummary(executor, topicId, now),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader>{query.data && <TopicHeader summary={query.data} />}</ScreenHeader>}
+    >
+      <QueryView query={query}>
+        {(summary) =>
+          summary ? (
+            <TopicTabs topic={summary.topic} highlightedRecordId={recordId} />
+          ) : (
+            <MissingItemRedirect message={t("errors.topicMissing")} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

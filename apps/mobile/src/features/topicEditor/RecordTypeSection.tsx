@@ -1,0 +1,95 @@
+import {
+  hasValueField,
+  isNoteRequired,
+  MAX_UNIT_LENGTH,
+  RECORD_TYPES,
+  type RecordType,
+  type TopicFormValues,
+} from "@meantime/domain";
+import type { ReactElement } from "react";
+import { useController, useFormContext } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Platform, View } from "react-native";
+
+import { RowGroup } from "../../components/rows/RowGroup";
+import { SwitchRow } from "../../components/rows/SwitchRow";
+import { SectionHeader } from "../../components/SectionHeader";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { CategoryRow } from "./CategoryRow";
+import { TextFieldRow } from "./TextFieldRow";
+
+/** The iOS number pads have no minus key. */
+const SIGNED_DECIMAL_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
+
+/** What each log holds, the settings that depend on it, and the category. */
+export function RecordTypeSection(): ReactElement {
+  const { t } = useTranslation("topics");
+  const { resetField } = useFormContext<TopicFormValues>();
+  const { field: recordType } = useController<TopicFormValues, "recordType">({
+    name: "recordType",
+  });
+  const { field: noteOptional } = useController<TopicFormValues, "noteOptional">({
+    name: "noteOptional",
+  });
+  const { field: cumulative } = useController<TopicFormValues, "cumulative">({
+    name: "cumulative",
+  });
+  const topic = { recordType: recordType.value, noteOptional: noteOptional.value };
+
+  function changeRecordType(newType: RecordType): void {
+    // A hidden field must not hold invalid text that would block saving.
+    if (!hasValueField({ recordType: newType })) {
+      resetField("unit");
+      resetField("defaultValue");
+    }
+    recordType.onChange(newType);
+  }
+
+  return (
+    <>
+      <SectionHeader title={t("editor.recordType")} />
+      <View className="gap-3">
+        <SegmentedControl
+          label={t("editor.recordType")}
+          options={RECORD_TYPES.map((value) => ({
+            value,
+            label: t(`editor.recordTypes.${value}`),
+          }))}
+          value={recordType.value}
+          onChange={changeRecordType}
+        />
+        <RowGroup>
+          {recordType.value === "numberNote" && (
+            <SwitchRow
+              label={t("editor.noteOptional")}
+              isOn={noteOptional.value}
+              onChange={noteOptional.onChange}
+            />
+          )}
+          {hasValueField(topic) && (
+            <TextFieldRow name="unit" label={t("editor.unit")} maxLength={MAX_UNIT_LENGTH} />
+          )}
+          {hasValueField(topic) && (
+            <TextFieldRow
+              name="defaultValue"
+              label={t("editor.defaultValue")}
+              keyboardType={SIGNED_DECIMAL_KEYBOARD}
+              hint={t(
+                isNoteRequired(topic) ? "editor.defaultValueHint" : "editor.defaultValueOneTapHint",
+              )}
+            />
+          )}
+          {hasValueField(topic) && (
+            <SwitchRow
+              label={t("editor.cumulative")}
+              hint={t("editor.cumulativeHint")}
+              isOn={cumulative.value}
+              onChange={cumulative.onChange}
+            />
+          )}
+          <CategoryRow />
+        </RowGroup>
+      </View>
+    </>
+  );
+}
