@@ -5,7 +5,6 @@ import Sqlite from "better-sqlite3";
 export function openNodeSqlite(filePath = ":memory:"): SqlConnection {
   const sqlite = new Sqlite(filePath);
   sqlite.pragma("foreign_keys = OFF");
-  sqlite.pragma("journal_mode = WAL");
 
   async function callSqlite<Result>(operation: () => Result): Promise<Result> {
     try {

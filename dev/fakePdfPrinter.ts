@@ -1,0 +1,15 @@
+import type { PdfPrinter } from "@meantime/mobile/src/platform/pdfPrinter";
+
+export type FakePdfPrinter = PdfPrinter & { printedDocuments: string[] };
+
+/** Keeps each HTML document, and returns its bytes in place of a PDF. */
+export function createFakePdfPrinter(): FakePdfPrinter {
+  const printedDocuments: string[] = [];
+  return {
+    printedDocuments,
+    async printPdf(html) {
+      printedDocuments.push(html);
+      return new TextEncoder().encode(html);
+    },
+  };
+}

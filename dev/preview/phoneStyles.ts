@@ -1,0 +1,21 @@
+import { TEXT_VARIANTS } from "@meantime/mobile/src/theme/typography";
+
+/** Makes the browser do what React Native does on a phone. `fontScale` is the system text size. */
+export function installPhoneStyles(fontScale: number): void {
+  const textSizeRules = Object.entries(TEXT_VARIANTS).map(
+    ([variant, { fontSize, lineHeight, maxScale }]) => {
+      const scale = Math.min(fontScale, maxScale);
+      return `body .text-${variant} { font-size: ${fontSize * scale}px; line-height: ${lineHeight * scale}px }`;
+    },
+  );
+  const style = document.createElement("style");
+  style.textContent = `
+    ${textSizeRules.join("\n")}
+    [dir="rtl"] .text-left { text-align: right }
+    [dir="rtl"] .text-right { text-align: left }
+    * { scrollbar-width: none }
+    input:focus, textarea:focus, [tabindex="-1"]:focus { outline: none }
+    body textarea { field-sizing: content }
+  `;
+  document.head.append(style);
+}

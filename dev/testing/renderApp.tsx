@@ -1,0 +1,45 @@
+import { App } from "@meantime/mobile/src/app/App";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState, Linking } from "react-native";
+
+import { createNodeServices } from "../nodeServices";
+
+/** Lets pending queries, effects and short timers finish. */
+export async function waitForIdle() {
+  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(20));
+}
+
+/** Starts the whole app on `services`, optionally from the link `url`. */
+export async function launchApp(services, url = null) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+  jest.mocked(AppState.addEventListener).mockClear();
+  render(<App services={services} />);
+  await waitForIdle();
+}
+
+/** Starts the whole app on a new database. Takes the options of `createNodeServices`, and `url`. */
+export async function renderApp({ url, ...options } = {}) {
+  const services = await createNodeServices(options);
+  await launchApp(services, url);
+  return services;
+}
+
+export async function pressControl(name, role = "button") {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await waitForIdle();
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitForIdle();
+}
+
+export async function returnToForeground() {
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.filter(([type]) => type === "change");
+  act(() => {
+    for (const [, listener] of listeners) listener("active");
+  });
+  await waitForIdle();
+}
