@@ -1,3 +1,4 @@
+export * from "./backup";
 export * from "./backupProtocol";
 export * from "./buckets";
 export * from "./categories";
@@ -7,7 +8,9 @@ export * from "./forms";
 export * from "./periods";
 export * from "./records";
 export * from "./reminders";
+export * from "./search";
 export * from "./settings";
+export * from "./statistics";
 export * from "./templates";
 export * from "./text";
 export * from "./topics";
