@@ -1,0 +1,109 @@
+import { type IntervalFigures, MINUTE_MS, type TimeRange } from "@meantime/domain";
+
+import type { SqlExecutor } from "../db/database";
+
+export type DatedValue = { value: number; loggedAt: number };
+
+/** Every time zone's offset is a multiple of this, so no slot spans two local hours. */
+const TIME_SLOT_MS = 15 * MINUTE_MS;
+
+const IN_RANGE = "topic_id = $topicId AND logged_at >= $start AND logged_at < $end";
+
+/** Includes scheduled records. Null without records. */
+export async function getFirstLoggedTime(
+  executor: SqlExecutor,
+  topicId: string,
+): Promise<number | null> {
+  const [row] = await executor.query<{ loggedAt: number | null }>(
+    "SELECT min(logged_at) AS loggedAt FROM records WHERE topic_id = $topicId",
+    { topicId },
+  );
+  return row?.loggedAt ?? null;
+}
+
+/** The value of the oldest record that has one. */
+export async function getFirstValue(
+  executor: SqlExecutor,
+  topicId: string,
+): Promise<number | null> {
+  const [row] = await executor.query<{ value: number }>(
+    `SELECT value FROM records INDEXED BY records_by_time
+     WHERE topic_id = $topicId AND value IS NOT NULL ORDER BY logged_at, created_at, id LIMIT 1`,
+    { topicId },
+  );
+  return row?.value ?? null;
+}
+
+export async function countRecordsInRange(
+  executor: SqlExecutor,
+  topicId: string,
+  { start, end }: TimeRange,
+): Promise<number> {
+  const [row] = await executor.query<{ recordCount: number }>(
+    `SELECT count(*) AS recordCount FROM records WHERE ${IN_RANGE}`,
+    { topicId, start, end },
+  );
+  return row?.recordCount ?? 0;
+}
+
+/** The highest or lowest value in the range, at its latest occurrence. Null without values. */
+export async function findExtremeValue(
+  executor: SqlExecutor,
+  topicId: string,
+  { start, end }: TimeRange,
+  extreme: "max" | "min",
+): Promise<DatedValue | null> {
+  const [row] = await executor.query<DatedValue>(
+    `SELECT value, logged_at AS loggedAt FROM records
+     WHERE ${IN_RANGE} AND value = (
+       SELECT ${extreme}(value) FROM records WHERE ${IN_RANGE} AND value IS NOT NULL
+     ) ORDER BY logged_at DESC LIMIT 1`,
+    { topicId, start, end },
+  );
+  return row ?? null;
+}
+
+/** The ascending indexes of those `ranges` that contain a record. */
+export async function listLoggedRangeIndexes(
+  executor: SqlExecutor,
+  topicId: string,
+  ranges: TimeRange[],
+): Promise<number[]> {
+  const rows = await executor.query<{ position: number }>(
+    `SELECT key AS position FROM json_each($ranges) AS request WHERE EXISTS (
+       SELECT 1 FROM records WHERE topic_id = $topicId
+         AND logged_at >= request.value ->> 0 AND logged_at < request.value ->> 1
+     ) ORDER BY key`,
+    { topicId, ranges: JSON.stringify(ranges.map(({ start, end }) => [start, end])) },
+  );
+  return rows.map((row) => row.position);
+}
+
+/** The record count of each quarter of an hour that has records; `loggedAt` is a time within it. */
+export function countRecordsByTimeSlot(
+  executor: SqlExecutor,
+  topicId: string,
+  { start, end }: TimeRange,
+): Promise<{ loggedAt: number; recordCount: number }[]> {
+  return executor.query(
+    `SELECT min(logged_at) AS loggedAt, count(*) AS recordCount FROM records
+     WHERE ${IN_RANGE} GROUP BY logged_at / ${TIME_SLOT_MS}`,
+    { topicId, start, end },
+  );
+}
+
+/** Over the intervals whose two records are both in the range. Null with fewer than 2 records. */
+export async function aggregateIntervals(
+  executor: SqlExecutor,
+  topicId: string,
+  { start, end }: TimeRange,
+): Promise<IntervalFigures | null> {
+  const [figures] = await executor.query<IntervalFigures>(
+    `SELECT min(gap) AS shortestMs, avg(gap) AS averageMs, max(gap) AS longestMs FROM (
+       SELECT logged_at - lag(logged_at) OVER (ORDER BY logged_at) AS gap
+       FROM records WHERE ${IN_RANGE}
+     ) HAVING count(gap) > 0`,
+    { topicId, start, end },
+  );
+  return figures ?? null;
+}

@@ -1,0 +1,68 @@
+import {
+  getDayStart,
+  getLoggedDayFigures,
+  type IntervalFigures,
+  type LoggedDayFigures,
+  splitRange,
+  type TimeRange,
+} from "@meantime/domain";
+
+import type { SqlExecutor } from "../../db/database";
+import {
+  aggregateIntervals,
+  countRecordsInRange,
+  type DatedValue,
+  findExtremeValue,
+  getFirstLoggedTime,
+  listLoggedRangeIndexes,
+} from "../../repositories/statisticsRepository";
+
+const ALL_TIME: TimeRange = { start: Number.MIN_SAFE_INTEGER, end: Number.MAX_SAFE_INTEGER };
+
+/** Scheduled records are left out of everything except `intervals`. */
+export type OverallStatistics = LoggedDayFigures & {
+  recordCount: number;
+  highest: DatedValue | null;
+  lowest: DatedValue | null;
+  intervals: IntervalFigures | null;
+};
+
+/** Between the records in `range`, scheduled ones included. Null with fewer than 2 records. */
+export function loadIntervalFigures(
+  executor: SqlExecutor,
+  topicId: string,
+  range = ALL_TIME,
+): Promise<IntervalFigures | null> {
+  return aggregateIntervals(executor, topicId, range);
+}
+
+async function loadLoggedDayFigures(
+  executor: SqlExecutor,
+  topicId: string,
+  { start, end }: TimeRange,
+): Promise<LoggedDayFigures> {
+  const firstLoggedAt = await getFirstLoggedTime(executor, topicId);
+  if (firstLoggedAt === null || firstLoggedAt >= end) return getLoggedDayFigures([], 0);
+  const days = splitRange({ start: Math.max(start, getDayStart(firstLoggedAt)), end }, "day");
+  return getLoggedDayFigures(await listLoggedRangeIndexes(executor, topicId, days), days.length);
+}
+
+/**
+ * The figures of a topic's whole history, or of `range`. The logging rate counts the days of
+ * `range` that lie between the topic's first record and today.
+ */
+export async function loadOverallStatistics(
+  executor: SqlExecutor,
+  topicId: string,
+  now: number,
+  range = ALL_TIME,
+): Promise<OverallStatistics> {
+  const elapsedRange = { start: range.start, end: Math.min(range.end, now + 1) };
+  return {
+    ...(await loadLoggedDayFigures(executor, topicId, elapsedRange)),
+    recordCount: await countRecordsInRange(executor, topicId, elapsedRange),
+    highest: await findExtremeValue(executor, topicId, elapsedRange, "max"),
+    lowest: await findExtremeValue(executor, topicId, elapsedRange, "min"),
+    intervals: await loadIntervalFigures(executor, topicId, range),
+  };
+}
