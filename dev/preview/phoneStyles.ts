@@ -18,4 +18,12 @@ export function installPhoneStyles(fontScale: number): void {
     body textarea { field-sizing: content }
   `;
   document.head.append(style);
+  document.addEventListener("scroll", resetClippedScroll, true);
+}
+
+/** A browser scrolls an `overflow: hidden` box to reveal the focused element; a phone never does. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden") {
+    target.scrollTop = 0;
+  }
 }

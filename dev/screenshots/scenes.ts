@@ -58,7 +58,12 @@ export function defineScene(title: string, runScene: (scene: Scene) => Promise<v
       addData: (dataset) => page.evaluate((data) => window.preview?.addData(data), dataset),
       findControl: (name, role = "button") => page.getByRole(role, { name, exact: true }).last(),
       async captureScreen(name) {
+        await page.locator("#root :visible:not(:has(*))").first().waitFor();
         await page.waitForTimeout(ANIMATION_DURATION_MS);
+        await page
+          .getByLabel(i18n.t("loading", { lng: LANGUAGE }))
+          .first()
+          .waitFor({ state: "hidden" });
         for (const colorScheme of ["dark", "light"] as const) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(ANIMATION_DURATION_MS / 2);

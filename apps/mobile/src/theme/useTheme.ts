@@ -1,14 +1,14 @@
 import { isRightToLeft } from "@meantime/i18n";
-import { useColorScheme } from "react-native";
+import { createContext, useContext } from "react";
 
 import { useSettings } from "../state/settingsStore";
 import { COLORS, type ColorScheme, type Colors } from "./colors";
 import { getTopicPalette, type TopicPalette } from "./topicColors";
 
+export const SchemeContext = createContext<ColorScheme>("light");
+
 export function useResolvedScheme(): ColorScheme {
-  const { theme } = useSettings();
-  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
-  return theme === "system" ? systemScheme : theme;
+  return useContext(SchemeContext);
 }
 
 /** For props that take a colour. Prefer a class such as `bg-surface` where one applies. */

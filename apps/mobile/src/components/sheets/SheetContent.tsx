@@ -1,8 +1,9 @@
 import { BottomSheetView } from "@gorhom/bottom-sheet";
-import { createContext, type ReactElement, type ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode, useEffect } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { dismissToast } from "../../state/toastStore";
 import { useKeyboardHeight } from "../useKeyboardHeight";
 
 export const IsInSheetContext = createContext(false);
@@ -27,6 +28,9 @@ export function SheetContent({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE - keyboardHeight;
+  // A toast would cover the controls, with Undo under the thumb.
+  useEffect(dismissToast, []);
+
   return (
     <BottomSheetView>
       <IsInSheetContext value={true}>
