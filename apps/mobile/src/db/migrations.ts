@@ -53,6 +53,14 @@ export const MIGRATIONS: readonly string[] = [
     value TEXT NOT NULL -- JSON
   ) STRICT;
 
+  -- What each restore replaced, for Undo restore. As a backup, it needs no later migration.
+  CREATE TABLE restore_points (
+    id INTEGER PRIMARY KEY,
+    created_at INTEGER NOT NULL,
+    cloud_state TEXT NOT NULL, -- JSON
+    backup_json TEXT NOT NULL
+  ) STRICT;
+
   -- No foreign keys below: these rows outlive their topic so that a notification can be
   -- cancelled and a widget can say that its topic was deleted.
   CREATE TABLE scheduled_reminders (

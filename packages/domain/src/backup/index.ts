@@ -1,1 +1,4 @@
-export {};
+export * from "./backupError";
+export * from "./backupFormat";
+export * from "./cloudBackupState";
+export * from "./parseBackup";

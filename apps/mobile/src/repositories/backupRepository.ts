@@ -1,0 +1,46 @@
+import type { SqlExecutor } from "../db/database";
+
+export type DataCounts = { topicCount: number; recordCount: number };
+
+export type RecordChunk = { json: string; recordCount: number; lastRowId: number };
+
+const RECORDS_PER_CHUNK = 5000;
+
+function formatTimestampSql(column: string): string {
+  return `strftime('%Y-%m-%dT%H:%M:%fZ', ${column} / 1000.0, 'unixepoch')`;
+}
+
+export async function countData(executor: SqlExecutor): Promise<DataCounts> {
+  const [counts] = await executor.query<DataCounts>(
+    `SELECT (SELECT count(*) FROM topics) AS topicCount,
+       (SELECT count(*) FROM records) AS recordCount`,
+  );
+  return counts ?? { topicCount: 0, recordCount: 0 };
+}
+
+/** The next records after `afterRowId` in the backup format, one per line; null at the end. */
+export async function readRecordChunk(
+  executor: SqlExecutor,
+  afterRowId: number,
+): Promise<RecordChunk | null> {
+  const [chunk] = await executor.query<RecordChunk>(
+    `SELECT count(*) AS recordCount, max(row_id) AS lastRowId,
+       group_concat(json_object(
+         'id', id, 'topicId', topic_id, 'loggedAt', ${formatTimestampSql("logged_at")},
+         'value', value, 'note', note, 'createdAt', ${formatTimestampSql("created_at")},
+         'updatedAt', ${formatTimestampSql("updated_at")}
+       ), ',' || char(10)) AS json
+     FROM (
+       SELECT rowid AS row_id, * FROM records WHERE rowid > $afterRowId
+       ORDER BY rowid LIMIT ${RECORDS_PER_CHUNK}
+     ) HAVING count(*) > 0`,
+    { afterRowId },
+  );
+  return chunk ?? null;
+}
+
+export async function deleteAllData(executor: SqlExecutor): Promise<void> {
+  await executor.run("DELETE FROM records");
+  await executor.run("DELETE FROM topics");
+  await executor.run("DELETE FROM categories");
+}

@@ -1,0 +1,115 @@
+import type { Backup, CloudBackupState, Settings } from "@meantime/domain";
+
+import type { SqlExecutor } from "../../db/database";
+import type { AppServices } from "../../platform/appServices";
+import { deleteAllData } from "../../repositories/backupRepository";
+import { upsertCategory } from "../../repositories/categoryRepository";
+import { readCloudState, writeCloudState } from "../../repositories/cloudBackupRepository";
+import { insertRecords } from "../../repositories/recordRepository";
+import {
+  deleteRestorePoint,
+  insertRestorePoint,
+  readRestorePoint,
+} from "../../repositories/restorePointRepository";
+import { upsertTopic } from "../../repositories/topicRepository";
+import { dismissToast } from "../../state/toastStore";
+import { publishDataChange } from "../dataChanges";
+import type { ProgressListener } from "../progress";
+import { applySettings, loadSettings, writeAppearance, writeFormats } from "../settings";
+import { createBackupJson } from "./createBackup";
+import { readBackupJson } from "./readBackup";
+
+const RECORDS_PER_INSERT = 2500;
+
+/** A backup that has been validated, and changes nothing until `commit` is called. */
+export type PreparedRestore = {
+  backup: Backup;
+  commit(onProgress?: ProgressListener): Promise<void>;
+};
+
+/** A setting that the backup does not change keeps following the device. */
+function getChangedSettings(current: Settings, restored: Partial<Settings>): Partial<Settings> {
+  const currentValues = new Map(Object.entries(current));
+  return Object.fromEntries(
+    Object.entries(restored).filter(([key, value]) => currentValues.get(key) !== value),
+  );
+}
+
+/** Replaces all data in one transaction, which starts with `updateRestorePoints`. */
+async function replaceData(
+  services: AppServices,
+  { settings, categories, topics, records }: Backup,
+  updateRestorePoints: (executor: SqlExecutor, currentSettings: Settings) => Promise<void>,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const currentSettings = await loadSettings(services);
+  const changedSettings = getChangedSettings(currentSettings, settings);
+  // A toast's Undo would write a replaced record into the restored data.
+  dismissToast();
+
+  await services.database.runTransaction(async (executor) => {
+    await updateRestorePoints(executor, currentSettings);
+    await deleteAllData(executor);
+    for (const category of categories) await upsertCategory(executor, category);
+    for (const topic of topics) await upsertTopic(executor, topic);
+    for (let index = 0; index < records.length; index += RECORDS_PER_INSERT) {
+      onProgress?.(index / records.length);
+      await insertRecords(executor, records.slice(index, index + RECORDS_PER_INSERT));
+    }
+    await writeFormats(executor, changedSettings);
+  });
+
+  // The restore has committed and must not be reported as failed. applySettings comes last because
+  // a language change can reload the app.
+  try {
+    await writeAppearance(services, changedSettings);
+    await applySettings({ ...currentSettings, ...changedSettings });
+  } catch (error) {
+    services.logError("Applying the restored settings failed", error);
+  }
+  void publishDataChange(services);
+}
+
+type RestoreOptions = {
+  /** Replaces the phone's cloud backup state, which otherwise stays as it is. */
+  cloudState?: CloudBackupState;
+  onProgress?: ProgressListener;
+};
+
+/** Replaces all data with `backup`, and keeps what it replaces as a restore point. */
+export function restoreBackup(
+  services: AppServices,
+  backup: Backup,
+  { cloudState, onProgress }: RestoreOptions = {},
+): Promise<void> {
+  const now = services.clock.getTime();
+  async function saveRestorePoint(executor: SqlExecutor, settings: Settings): Promise<void> {
+    const backupJson = await createBackupJson(executor, { exportedAt: now, settings });
+    const restorePoint = { backupJson, cloudState: await readCloudState(executor) };
+    await insertRestorePoint(executor, restorePoint, now);
+    if (cloudState) await writeCloudState(executor, cloudState);
+  }
+  return replaceData(services, backup, saveRestorePoint, onProgress);
+}
+
+/**
+ * Undoing also puts back the cloud state of that time, so that the earlier data is never uploaded
+ * over the backup that was restored.
+ */
+export async function prepareUndoRestore(
+  services: AppServices,
+  restorePointId: number,
+  onProgress?: ProgressListener,
+): Promise<PreparedRestore> {
+  const { backupJson, cloudState } = await readRestorePoint(services.database, restorePointId);
+  const backup = await readBackupJson(backupJson, onProgress);
+  async function consumeRestorePoint(executor: SqlExecutor): Promise<void> {
+    await deleteRestorePoint(executor, restorePointId);
+    await writeCloudState(executor, cloudState);
+  }
+  return {
+    backup,
+    commit: (onCommitProgress) =>
+      replaceData(services, backup, consumeRestorePoint, onCommitProgress),
+  };
+}

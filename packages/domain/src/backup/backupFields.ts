@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+import { MAX_SIGNIFICANT_DIGITS, roundToValuePrecision } from "../decimals";
+import { MAX_NOTE_LENGTH } from "../records";
+import { isWithinLength } from "../text";
+
+// Each reader returns undefined for invalid input. They are plain functions because they run for
+// every record, where zod is several times slower without a JIT compiler.
+
+const TIMESTAMP_PATTERN = z.regexes.datetime({ offset: true });
+/** The range that SQLite can format, and so the range that can be backed up again. */
+const MIN_TIMESTAMP = Date.parse("0000-01-01T00:00:00.000Z");
+const MAX_TIMESTAMP = Date.parse("9999-12-31T23:59:59.999Z");
+const VALUE_LIMIT = 10 ** MAX_SIGNIFICANT_DIGITS;
+
+export function readId(input: unknown): string | undefined {
+  return typeof input === "string" && input !== "" ? input : undefined;
+}
+
+/** Requires "Z" or an offset, since a local time would depend on the phone that restores it. */
+export function readTimestamp(input: unknown): number | undefined {
+  if (typeof input !== "string" || !TIMESTAMP_PATTERN.test(input)) return undefined;
+  const timestamp = Date.parse(input);
+  return timestamp >= MIN_TIMESTAMP && timestamp <= MAX_TIMESTAMP ? timestamp : undefined;
+}
+
+/** Rounds to the digit limits, so that the editor can save the value again. */
+export function readValue(input: unknown): number | null | undefined {
+  if (input === null || input === undefined) return null;
+  if (typeof input !== "number") return undefined;
+  const value = Number.isInteger(input) ? input : roundToValuePrecision(input);
+  return Math.abs(value) < VALUE_LIMIT ? value : undefined;
+}
+
+export function readNote(input: unknown): string | null | undefined {
+  if (input === null || input === undefined) return null;
+  if (typeof input !== "string" || !isWithinLength(input, MAX_NOTE_LENGTH)) return undefined;
+  return input.trim() === "" ? null : input;
+}
