@@ -1,4 +1,4 @@
-import { getReminderProgress, MINUTE_MS } from "@meantime/domain";
+import { getReminderProgress, hasValueField, MINUTE_MS } from "@meantime/domain";
 import { joinFacts } from "@meantime/i18n";
 import { useTranslation } from "react-i18next";
 
@@ -31,7 +31,10 @@ export function useTopicCard({
     const spokenSummary = t("common:noLogsYet");
     return {
       timeSince: null,
-      detail: t("home.firstLogHint"),
+      detail: joinFacts([
+        hasValueField(topic) && formatter.formatUnit(topic, 0),
+        t("home.firstLogHint"),
+      ]),
       overdue: null,
       reminderProgress,
       spokenSummary,

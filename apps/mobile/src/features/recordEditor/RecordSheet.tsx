@@ -68,39 +68,41 @@ export function RecordSheet({
   );
 
   return (
-    <RouteSheet canSwipeDown={!recordForm.hasChanges}>
-      {isPickingTime ? (
-        <DateTimePicker
-          value={recordForm.loggedAt}
-          onChange={recordForm.setLoggedAt}
-          onClose={() => setIsPickingTime(false)}
-        />
-      ) : (
-        <SheetContent
-          header={
-            <SheetHeader
-              title={topic.name}
-              subtitle={subtitle}
-              leading={<TopicIcon topic={topic} />}
-              onClose={navigation.goBack}
-            />
-          }
-          footer={footer}
-          onEscape={navigation.goBack}
-        >
-          <TimeChips
-            topic={topic}
+    <>
+      <RouteSheet canSwipeDown={!recordForm.hasChanges}>
+        {isPickingTime ? (
+          <DateTimePicker
             value={recordForm.loggedAt}
             onChange={recordForm.setLoggedAt}
-            onOpenPicker={openTimePicker}
+            onClose={() => setIsPickingTime(false)}
           />
-          <RecordFields data={data} form={recordForm.form} />
-        </SheetContent>
-      )}
+        ) : (
+          <SheetContent
+            header={
+              <SheetHeader
+                title={topic.name}
+                subtitle={subtitle}
+                leading={<TopicIcon topic={topic} />}
+                onClose={navigation.goBack}
+              />
+            }
+            footer={footer}
+            onEscape={navigation.goBack}
+          >
+            <TimeChips
+              topic={topic}
+              value={recordForm.loggedAt}
+              onChange={recordForm.setLoggedAt}
+              onOpenPicker={openTimePicker}
+            />
+            <RecordFields data={data} form={recordForm.form} />
+          </SheetContent>
+        )}
+      </RouteSheet>
       <UnsavedChangesGuard
         hasChanges={recordForm.hasChanges}
         isFinishedRef={recordForm.isFinishedRef}
       />
-    </RouteSheet>
+    </>
   );
 }

@@ -1,0 +1,46 @@
+import { buildTopic } from "@meantime/dev/builders";
+import { createNodeServices } from "@meantime/dev/nodeServices";
+import { launchApp, pressControl, renderApp } from "@meantime/dev/testing/renderApp";
+import { screen } from "@testing-library/react-native";
+
+describe("a database that will not open", () => {
+  async function launchWithUnreadableDatabase() {
+    const services = await createNodeServices({ topics: [buildTopic()] });
+    services.sqlFaults.fault = { pattern: /./, message: "unable to open database file" };
+    await launchApp(services);
+    return services;
+  }
+
+  it("says that nothing has been deleted", async () => {
+    await launchWithUnreadableDatabase();
+
+    expect(screen.getByText(/Nothing has been deleted/)).toBeOnTheScreen();
+  });
+
+  it("shows the data after a successful retry", async () => {
+    const { sqlFaults } = await launchWithUnreadableDatabase();
+    sqlFaults.fault = null;
+
+    await pressControl("Try again");
+
+    expect(screen.getByRole("button", { name: "Water" })).toBeOnTheScreen();
+  });
+});
+
+it.each(["meantime://topics/deleted", "meantime://topics/deleted/log"])(
+  "lands on Home with a message from the stale link %s",
+  async (url) => {
+    await renderApp({ url });
+
+    expect(await screen.findByRole("button", { name: "Use a template" })).toBeOnTheScreen();
+    expect(screen.getByText("That topic no longer exists")).toBeOnTheScreen();
+  },
+);
+
+it("applies a changed setting at once", async () => {
+  await renderApp({ url: "meantime://settings", now: "2027-01-14 15:20" });
+
+  await pressControl("12-hour", "radio");
+
+  expect(screen.getByText("3:20 PM")).toBeOnTheScreen();
+});
