@@ -5,6 +5,12 @@ import type { Config } from "tailwindcss";
 import { COLORS } from "./src/theme/colors";
 import { TEXT_VARIANTS } from "./src/theme/typography";
 
+function listTextSizes(property: "fontSize" | "lineHeight"): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(TEXT_VARIANTS).map(([variant, sizes]) => [variant, `${sizes[property]}px`]),
+  );
+}
+
 export default {
   content: [path.join(__dirname, "src/**/*.tsx")],
   presets: [require("nativewind/preset")],
@@ -15,12 +21,8 @@ export default {
       scrim: "rgba(0, 0, 0, 0.5)",
       ...Object.fromEntries(Object.keys(COLORS.light).map((token) => [token, `var(--${token})`])),
     },
-    fontSize: Object.fromEntries(
-      Object.entries(TEXT_VARIANTS).map(([variant, { fontSize, lineHeight }]) => [
-        variant,
-        [`${fontSize}px`, `${lineHeight}px`] as const,
-      ]),
-    ),
+    fontSize: listTextSizes("fontSize"),
+    lineHeight: listTextSizes("lineHeight"),
     extend: {
       borderRadius: { control: "12px", card: "16px", sheet: "24px" },
       maxWidth: { content: "640px" },

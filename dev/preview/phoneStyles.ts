@@ -5,7 +5,8 @@ export function installPhoneStyles(fontScale: number): void {
   const textSizeRules = Object.entries(TEXT_VARIANTS).map(
     ([variant, { fontSize, lineHeight, maxScale }]) => {
       const scale = Math.min(fontScale, maxScale);
-      return `body .text-${variant} { font-size: ${fontSize * scale}px; line-height: ${lineHeight * scale}px }`;
+      return `body .text-${variant} { font-size: ${fontSize * scale}px }
+      body .leading-${variant} { line-height: ${lineHeight * scale}px }`;
     },
   );
   const style = document.createElement("style");

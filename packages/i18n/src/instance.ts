@@ -4,6 +4,7 @@ import "intl-pluralrules";
 import type { Language } from "@meantime/domain";
 import { createInstance } from "i18next";
 
+import { getNumberLocale } from "./languages";
 import { LOCALE_LOADERS } from "./localeLoaders";
 import * as englishModule from "./locales/en";
 
@@ -27,6 +28,11 @@ void i18n.init({
   initAsync: false,
   // React Native renders text literally; the PDF escapes at the point where it builds HTML.
   interpolation: { escapeValue: false },
+});
+
+i18n.services.formatter?.addCached("number", (language = "en") => {
+  const numberFormat = new Intl.NumberFormat(getNumberLocale(language));
+  return (value) => numberFormat.format(value);
 });
 
 /** Adds the translations of `language` to `i18n` and returns its dayjs locale. */

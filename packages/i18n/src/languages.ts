@@ -30,6 +30,11 @@ export function isRightToLeft(language: Language): boolean {
   return language === "ar";
 }
 
+/** Times and the number pad use Latin digits in every language, so numbers do too. */
+export function getNumberLocale(language: string): string {
+  return `${language}-u-nu-latn`;
+}
+
 function matchLanguageTag(languageTag: string): Language | undefined {
   const [code, ...subtags] = languageTag.toLowerCase().split(/[-_]/);
   if (code === "pt") return "pt-BR";

@@ -11,17 +11,17 @@ import {
 } from "../theme/typography";
 
 // Tailwind generates only the classes that appear literally in the source.
-export const VARIANT_CLASSES: Record<TextVariant, string> = {
-  display: "text-display",
-  headline: "text-headline",
-  title: "text-title",
-  heading: "text-heading",
-  figure: "text-figure",
-  body: "text-body",
-  label: "text-label",
-  caption: "text-caption",
-  cell: "text-cell",
-  axis: "text-axis",
+export const VARIANT_CLASSES: Record<TextVariant, { size: string; lineHeight: string }> = {
+  display: { size: "text-display", lineHeight: "leading-display" },
+  headline: { size: "text-headline", lineHeight: "leading-headline" },
+  title: { size: "text-title", lineHeight: "leading-title" },
+  heading: { size: "text-heading", lineHeight: "leading-heading" },
+  figure: { size: "text-figure", lineHeight: "leading-figure" },
+  body: { size: "text-body", lineHeight: "leading-body" },
+  label: { size: "text-label", lineHeight: "leading-label" },
+  caption: { size: "text-caption", lineHeight: "leading-caption" },
+  cell: { size: "text-cell", lineHeight: "leading-cell" },
+  axis: { size: "text-axis", lineHeight: "leading-axis" },
 };
 
 const TONE_CLASSES = {
@@ -44,6 +44,8 @@ type AppTextProps = TextProps & {
   /** A topic colour, in place of `tone`. */
   color?: string;
   align?: keyof typeof ALIGN_CLASSES;
+  /** Inside another AppText. Android would apply its line height to the whole line. */
+  isNested?: boolean;
 };
 
 export function AppText({
@@ -52,15 +54,17 @@ export function AppText({
   tone = "primary",
   color,
   align = "start",
+  isNested = false,
   className = "",
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { language } = useSettings();
+  const { size, lineHeight } = VARIANT_CLASSES[variant];
   return (
     <Text
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
-      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${ALIGN_CLASSES[align]} ${className}`}
+      className={`${size} ${isNested ? "" : lineHeight} ${TONE_CLASSES[tone]} ${ALIGN_CLASSES[align]} ${className}`}
       style={[
         getFontStyle(weight, language),
         { writingDirection: isRightToLeft(language) ? "rtl" : "ltr" },

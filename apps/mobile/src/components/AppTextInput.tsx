@@ -52,7 +52,7 @@ export function AppTextInput({
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.text}
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
-      className={`min-h-11 min-w-0 text-text ${VARIANT_CLASSES[variant]} ${className}`}
+      className={`min-h-11 min-w-0 text-text ${VARIANT_CLASSES[variant].size} ${className}`}
       style={[getFontStyle(weight, language), { textAlign: sides[align] }, style]}
       {...inputProps}
     />

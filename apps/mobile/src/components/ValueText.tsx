@@ -11,7 +11,7 @@ export function ValueText({ number, unit, variant }: ValueTextProps): ReactEleme
     <AppText variant={variant} weight="semibold" className="shrink">
       {number}
       {unit !== "" && (
-        <AppText variant={variant === "headline" ? "figure" : "label"} tone="secondary">
+        <AppText isNested variant={variant === "headline" ? "figure" : "label"} tone="secondary">
           {` ${unit}`}
         </AppText>
       )}

@@ -7,7 +7,7 @@ import {
 } from "@meantime/domain";
 import type { TFunction } from "i18next";
 
-import { isRightToLeft } from "../languages";
+import { getNumberLocale, isRightToLeft } from "../languages";
 import { memoize } from "./memoize";
 
 type TopicUnit = Pick<Topic, "unit" | "templateKey">;
@@ -30,8 +30,7 @@ export type NumberFormatter = {
 };
 
 export function createNumberFormatter(language: Language, t: TFunction): NumberFormatter {
-  // Times and the number pad use Latin digits in every language, so values do too.
-  const numberLocale = `${language}-u-nu-latn`;
+  const numberLocale = getNumberLocale(language);
   const decimalFormat = new Intl.NumberFormat(numberLocale, {
     maximumFractionDigits: MAX_FRACTION_DIGITS,
   });

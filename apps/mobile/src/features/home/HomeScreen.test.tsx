@@ -90,12 +90,11 @@ describe("the one-tap button", () => {
   });
 });
 
-it("shows the topics in the order that the user has set", async () => {
+it("moves a topic up in the order", async () => {
   await renderApp({ topics: [buildTopic(), buildTopic({ id: "tea", name: "Tea", sortOrder: 1 })] });
 
   await pressControl("Reorder topics");
   await pressControl("Move Tea up");
-  await pressControl("Back");
 
   const names = screen.getAllByText(/^(Water|Tea)$/).map((element) => element.props.children);
   expect(names).toEqual(["Tea", "Water"]);

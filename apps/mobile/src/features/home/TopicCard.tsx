@@ -45,11 +45,11 @@ export const TopicCard = memo(function TopicCard({
               {t("common:noLogsYet")}
             </AppText>
           ) : (
-            <AppText variant="caption" tone="secondary" className="leading-[26px]">
+            <AppText variant="figure" weight="semibold">
               <Trans
                 i18nKey="agoEmphasised"
                 values={{ duration: timeSince }}
-                components={{ strong: <AppText variant="figure" weight="semibold" /> }}
+                components={{ small: <AppText isNested variant="caption" tone="secondary" /> }}
               />
             </AppText>
           )}
