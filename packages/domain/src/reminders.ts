@@ -19,3 +19,13 @@ export function getReminderProgress(
   const remainingFraction = (dueAt - now) / (topic.reminderMinutes * MINUTE_MS);
   return Math.min(1, Math.max(0, 1 - remainingFraction));
 }
+
+/** The reminders that are due by `now`, then the soonest `maxUpcomingCount` of the others. */
+export function limitUpcomingReminders<Reminder extends { fireAt: number }>(
+  reminders: Reminder[],
+  maxUpcomingCount: number,
+  now: number,
+): Reminder[] {
+  const dueCount = reminders.filter(({ fireAt }) => fireAt <= now).length;
+  return [...reminders].sort((a, b) => a.fireAt - b.fireAt).slice(0, dueCount + maxUpcomingCount);
+}

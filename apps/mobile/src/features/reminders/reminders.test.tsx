@@ -1,0 +1,165 @@
+import { buildRecord, buildTopic } from "@meantime/dev/builders";
+import { createNodeServices } from "@meantime/dev/nodeServices";
+import {
+  enterText,
+  launchApp,
+  pressControl,
+  returnToForeground,
+  waitForIdle,
+} from "@meantime/dev/testing/renderApp";
+import { MINUTE_MS } from "@meantime/domain";
+import { act, screen } from "@testing-library/react-native";
+
+import { findTopic } from "../../repositories/topicRepository";
+
+async function createServices({ topic = {}, now = "2027-01-14 09:00", ...schedulerState } = {}) {
+  const services = await createNodeServices({
+    now,
+    topics: [buildTopic({ defaultValue: 1, ...topic })],
+    records: [buildRecord("2027-01-14 08:00")],
+  });
+  Object.assign(services.reminderScheduler, schedulerState);
+  return services;
+}
+
+async function openEditor(options) {
+  const services = await createServices(options);
+  await launchApp(services, "meantime://topics/water");
+  await pressControl("Edit topic");
+  return services;
+}
+
+const getToggle = () => screen.getByRole("switch", { name: "Remind me" });
+
+it("acceptance check 8: a 1-minute reminder arrives with the custom text", async () => {
+  const { reminderScheduler, clock } = await openEditor({ permissionStatus: "undetermined" });
+  await pressControl("Remind me", "switch");
+  await pressControl("After");
+  await pressControl("Clear");
+  await pressControl("Done");
+  expect(screen.getByText("Choose between 1 minute and 30 days")).toBeOnTheScreen();
+  await pressControl("Minutes", "tab");
+  await pressControl("1");
+  await pressControl("Done");
+  await enterText("Message", "Drink up");
+  await pressControl("Save");
+  await pressControl("Log 1 ml to Water now");
+  expect(reminderScheduler.getDeliveredReminders()).toEqual([]);
+
+  clock.advanceTime(MINUTE_MS);
+
+  expect(reminderScheduler.getDeliveredReminders()).toMatchObject([
+    { title: "Water", body: "Drink up" },
+  ]);
+});
+
+it("refuses a text of 121 characters until the reminder is switched off", async () => {
+  const { database } = await openEditor({ topic: { reminderEnabled: true, reminderText: "Old" } });
+  await enterText("Message", "a".repeat(121));
+  await pressControl("Save");
+  expect(screen.getByText("Use at most 120 characters")).toBeOnTheScreen();
+
+  await pressControl("Remind me", "switch");
+  await pressControl("Save");
+
+  expect(await findTopic(database, "water")).toMatchObject({
+    reminderEnabled: false,
+    reminderText: "Old",
+  });
+});
+
+it("disables the toggle while permission is denied, and reads it again on foreground", async () => {
+  const { reminderScheduler } = await openEditor({ permissionStatus: "denied" });
+  expect(getToggle()).toBeDisabled();
+  await pressControl("Open settings");
+  expect(reminderScheduler.calls).toEqual(["openNotificationSettings"]);
+
+  reminderScheduler.permissionStatus = "granted";
+  await returnToForeground();
+
+  expect(getToggle()).toBeEnabled();
+  expect(screen.queryByText("Notifications are off")).toBeNull();
+});
+
+it("lets a reminder be turned off while permission is denied", async () => {
+  await openEditor({ permissionStatus: "denied", topic: { reminderEnabled: true } });
+
+  await pressControl("Turn off reminder");
+
+  expect(getToggle()).not.toBeChecked();
+});
+
+it("stays off but enabled after a refusal that Android can ask about again", async () => {
+  await openEditor({ permissionStatus: "undetermined", promptResult: "undetermined" });
+
+  await pressControl("Remind me", "switch");
+
+  expect(getToggle()).not.toBeChecked();
+  expect(getToggle()).toBeEnabled();
+  expect(screen.getByText("Notifications are off")).toBeOnTheScreen();
+});
+
+it("asks for both permissions for a restored reminder, and reschedules on return", async () => {
+  const services = await createServices({
+    topic: { reminderEnabled: true },
+    permissionStatus: "undetermined",
+    needsExactAlarmPermission: true,
+  });
+  await launchApp(services);
+
+  await pressControl("Open settings");
+  await returnToForeground();
+
+  expect(services.reminderScheduler.calls).toEqual([
+    "requestPermission",
+    "scheduleReminder",
+    "openExactAlarmSettings",
+    "scheduleReminder",
+  ]);
+  expect(screen.queryByText("Get reminders on time")).toBeNull();
+});
+
+it("shows the permission in Settings and links to both system pages", async () => {
+  const services = await createServices({
+    permissionStatus: "denied",
+    needsExactAlarmPermission: true,
+  });
+  await launchApp(services, "meantime://settings");
+
+  await pressControl("Notifications");
+  await pressControl("Get reminders on time");
+
+  expect(screen.getByText("Not allowed")).toBeOnTheScreen();
+  expect(services.reminderScheduler.calls).toEqual([
+    "openNotificationSettings",
+    "openExactAlarmSettings",
+  ]);
+});
+
+it("opens Add Record when a reminder is tapped", async () => {
+  const services = await createServices();
+  await launchApp(services);
+
+  act(() => services.reminderScheduler.tapReminder("water"));
+  await waitForIdle();
+
+  expect(screen.getByRole("button", { name: "Save" })).toBeOnTheScreen();
+});
+
+it("opens Add Record above Home when a tap launches the app", async () => {
+  const services = await createServices();
+  services.reminderScheduler.tapReminder("water");
+
+  await launchApp(services);
+  await pressControl("Save");
+
+  expect(screen.getByText("0m ago")).toBeOnTheScreen();
+});
+
+it("says on Home by how much a reminder is overdue", async () => {
+  const topic = { reminderEnabled: true, reminderMinutes: 360 };
+
+  await launchApp(await createServices({ topic, now: "2027-01-14 14:40" }));
+
+  expect(screen.getByText("40m overdue")).toBeOnTheScreen();
+});
