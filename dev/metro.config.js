@@ -7,5 +7,6 @@ config.resolver.assetExts.push("wasm");
 
 module.exports = withNativeWind(config, {
   input: require.resolve("@meantime/mobile/global.css"),
+  configPath: require.resolve("./tailwind.config.ts"),
   disableTypeScriptGeneration: true,
 });
