@@ -1,5 +1,68 @@
-import type { Topic } from "@meantime/domain";
+import { listIntervals, RECENT_INTERVAL_COUNT, type Topic } from "@meantime/domain";
+import { FlashList } from "@shopify/flash-list";
+import Timer from "lucide-react-native/icons/timer";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
 
-export function IntervalTab(_props: { topic: Topic }): null {
-  return null;
+import { QueryView } from "../../components/QueryView";
+import { SectionHeader } from "../../components/SectionHeader";
+import { useTopicPalette } from "../../theme/useTheme";
+import { NotEnoughLogs } from "../statistics/NotEnoughLogs";
+import { useTimelinePages } from "../timeline/useTimelinePages";
+import { IntervalRow } from "./IntervalRow";
+import { IntervalTiles } from "./IntervalTiles";
+import { UsualIntervalCard } from "./UsualIntervalCard";
+
+export function IntervalTab({ topic }: { topic: Topic }): ReactElement {
+  const { t } = useTranslation("statistics");
+  const { solid } = useTopicPalette(topic.color);
+  const query = useTimelinePages({ topicIds: [topic.id] });
+  const pages = query.data?.pages;
+  const intervals = useMemo(
+    () => listIntervals(pages?.flatMap((page) => page.records) ?? []),
+    [pages],
+  );
+  const recentIntervals = intervals.slice(0, RECENT_INTERVAL_COUNT);
+  // Bars are measured against recent intervals only, so they keep their length as pages load.
+  const fullBarMs = Math.max(1, ...recentIntervals.map((interval) => interval.durationMs));
+
+  return (
+    <QueryView query={query}>
+      {() =>
+        intervals.length === 0 ? (
+          <NotEnoughLogs
+            topic={topic}
+            icon={Timer}
+            title={t("intervals.needTwoLogs")}
+            message={t("intervals.emptyMessage")}
+          />
+        ) : (
+          <FlashList
+            data={intervals}
+            keyExtractor={(interval) => interval.recordId}
+            renderItem={({ item, index }) => (
+              <IntervalRow
+                interval={item}
+                fullBarMs={fullBarMs}
+                color={solid}
+                isFirst={index === 0}
+                isLast={index === intervals.length - 1}
+              />
+            )}
+            ListHeaderComponent={
+              <>
+                <UsualIntervalCard topic={topic} recentIntervals={recentIntervals} />
+                <IntervalTiles topicId={topic.id} />
+                <SectionHeader title={t("intervals.all")} />
+              </>
+            }
+            contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReachedThreshold={2}
+            onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+          />
+        )
+      }
+    </QueryView>
+  );
 }

@@ -1,0 +1,63 @@
+import {
+  containsTime,
+  getPeriodRange,
+  listComparisonRanges,
+  type PeriodUnit,
+} from "@meantime/domain";
+import { useState } from "react";
+
+import { useClockStore } from "../../state/clockStore";
+import { useSettings } from "../../state/settingsStore";
+import type { PeriodSelection } from "../../usecases/statistics/series";
+
+/** A null time stands for the current period, so the selection rolls over at midnight. */
+type SelectionState = { unit: PeriodUnit; time: number | null; comparisonTime: number | null };
+
+export type PeriodControls = {
+  selection: PeriodSelection;
+  /** The last period of the comparison chart. */
+  comparisonSelection: PeriodSelection;
+  selectUnit(unit: PeriodUnit): void;
+  selectTime(time: number): void;
+  movePeriod(offset: number): void;
+};
+
+export function usePeriodSelection(): PeriodControls {
+  const { weekStart } = useSettings();
+  const [state, setState] = useState<SelectionState>({
+    unit: "week",
+    time: null,
+    comparisonTime: null,
+  });
+  const { unit } = state;
+  // The last instant of a period identifies it, and is in its last day, week and month too.
+  const getLastInstant = (time: number): number => getPeriodRange(unit, time, weekStart).end - 1;
+  const currentTime = useClockStore(({ now }) => getLastInstant(now));
+  const createSelection = (time: number | null): PeriodSelection => ({
+    unit,
+    time: Math.min(getLastInstant(time ?? currentTime), currentTime),
+    weekStart,
+  });
+  const selection = createSelection(state.time);
+  const comparisonSelection = createSelection(state.comparisonTime);
+
+  function selectTime(selectedTime: number): void {
+    const lastInstant = getLastInstant(selectedTime);
+    const time = lastInstant >= currentTime ? null : lastInstant;
+    // The comparison chart stays still for as long as it contains the selected period.
+    const isCompared = listComparisonRanges(unit, comparisonSelection.time, weekStart).some(
+      (range) => containsTime(range, selectedTime),
+    );
+    setState({ unit, time, comparisonTime: isCompared ? state.comparisonTime : time });
+  }
+
+  return {
+    selection,
+    comparisonSelection,
+    selectUnit: (nextUnit) =>
+      setState({ unit: nextUnit, time: state.time, comparisonTime: state.time }),
+    selectTime,
+    movePeriod: (offset) =>
+      selectTime(getPeriodRange(unit, selection.time, weekStart, offset).start),
+  };
+}
