@@ -52,12 +52,7 @@ export function ReminderIntervalPicker({
     <PickerSheet
       title={t("interval.title")}
       onClose={onClose}
-      footer={
-        <>
-          {isErrorVisible && <FieldError error={error} align="center" />}
-          <Button label={t("common:actions.done")} onPress={confirmDraft} />
-        </>
-      }
+      footer={<Button label={t("common:actions.done")} onPress={confirmDraft} />}
     >
       <View role="tablist" className="flex-row gap-2 pt-1">
         {INTERVAL_UNITS.map((unit) => (
@@ -83,6 +78,7 @@ export function ReminderIntervalPicker({
           </Touchable>
         ))}
       </View>
+      {isErrorVisible && <FieldError error={error} align="center" />}
       <View role="radiogroup" className="flex-row flex-wrap justify-center gap-x-2 py-3">
         {PRESET_MINUTES.map((minutes) => (
           <Chip
