@@ -20,3 +20,19 @@ export function upsertCategory(executor: SqlExecutor, category: Category): Promi
 export function deleteCategoryRow(executor: SqlExecutor, id: string): Promise<void> {
   return executor.run("DELETE FROM categories WHERE id = $id", { id });
 }
+
+export function updateCategoryName(executor: SqlExecutor, id: string, name: string): Promise<void> {
+  return executor.run("UPDATE categories SET name = $name WHERE id = $id", { id, name });
+}
+
+export function updateTopicCategory(
+  executor: SqlExecutor,
+  topicId: string,
+  categoryId: string | null,
+  now: number,
+): Promise<void> {
+  return executor.run(
+    "UPDATE topics SET category_id = $categoryId, updated_at = $now WHERE id = $topicId",
+    { topicId, categoryId, now },
+  );
+}

@@ -10,11 +10,15 @@ import {
 } from "../repositories/timelineRepository";
 
 export const TIMELINE_PAGE_SIZE = 50;
+const HALF_PAGE_SIZE = TIMELINE_PAGE_SIZE / 2;
+
+/** A cursor, a key to centre the page on, or null for the newest records. */
+export type TimelinePosition = TimelineCursor | { direction: "around"; key: RecordKey } | null;
 
 /** The records to list: those of `topicIds`, optionally within `range`. */
 export type TimelineScope = { topicIds: string[]; range?: TimeRange };
 
-/** `buckets` has one entry per topic of the scope, and covers the whole day. */
+/** `buckets` cover the whole day, with one for each topic of the scope that has records on it. */
 export type TimelineDay = { start: number; buckets: Bucket[] };
 
 export type TimelinePage = {
@@ -33,15 +37,25 @@ async function loadDays(
   records: TimelineRecord[],
   now: number,
 ): Promise<TimelineDay[]> {
-  const dayStarts = [...new Set(records.map((record) => getDayStart(record.loggedAt)))];
-  const requests = dayStarts.flatMap((start) => {
+  const topicIdsByDay = new Map<number, Set<string>>();
+  for (const { loggedAt, topicId } of records) {
+    const start = getDayStart(loggedAt);
+    topicIdsByDay.set(start, (topicIdsByDay.get(start) ?? new Set<string>()).add(topicId));
+  }
+  const requests = [...topicIdsByDay].flatMap(([start, dayTopicIds], index) => {
+    // The first and last days can continue on other pages, with records of any topic.
+    const isBoundaryDay = index === 0 || index === topicIdsByDay.size - 1;
     const end = getDayStart(start, 1);
-    return topicIds.map((topicId) => ({ topicId, start, end }));
+    return [...(isBoundaryDay ? topicIds : dayTopicIds)].map((topicId) => ({
+      topicId,
+      start,
+      end,
+    }));
   });
   const buckets = await aggregateBuckets(executor, requests, now);
-  return dayStarts.map((start, index) => ({
+  return [...topicIdsByDay.keys()].map((start) => ({
     start,
-    buckets: buckets.slice(index * topicIds.length, (index + 1) * topicIds.length),
+    buckets: buckets.filter((bucket) => bucket.start === start),
   }));
 }
 
@@ -70,12 +84,30 @@ function getAdjacentCursors(
   };
 }
 
+/** The cursor of the page that has `key` in its middle; null when the newest page contains it. */
+async function findCursorAround(
+  executor: SqlExecutor,
+  scope: TimelineScope,
+  key: RecordKey,
+): Promise<TimelineCursor | null> {
+  const newerRecords = await listTimelineRecords(executor, {
+    ...scope,
+    cursor: { direction: "newer", key },
+    limit: HALF_PAGE_SIZE,
+  });
+  return newerRecords.length === HALF_PAGE_SIZE ? createCursor("notNewer", newerRecords[0]) : null;
+}
+
 export async function loadTimelinePage(
   executor: SqlExecutor,
   scope: TimelineScope,
-  cursor: TimelineCursor | null,
+  position: TimelinePosition,
   now: number,
 ): Promise<TimelinePage> {
+  const cursor =
+    position?.direction === "around"
+      ? await findCursorAround(executor, scope, position.key)
+      : position;
   const records = await listTimelineRecords(executor, {
     ...scope,
     cursor,

@@ -1,1 +1,2 @@
-export {};
+export * from "./matchExcerpt";
+export * from "./searchQuery";

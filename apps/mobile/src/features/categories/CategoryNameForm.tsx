@@ -1,5 +1,6 @@
 import { categoryNameSchema, MAX_CATEGORY_NAME_LENGTH } from "@meantime/domain";
 import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppTextInput } from "../../components/AppTextInput";
@@ -7,6 +8,7 @@ import { Button } from "../../components/Button";
 import { FieldError } from "../../components/FieldError";
 import { useServices } from "../../state/servicesContext";
 import { getWriteErrorMessage } from "../../state/toastStore";
+import { DuplicateCategoryNameError } from "../../usecases/categories";
 
 type CategoryNameFormProps = {
   label: string;
@@ -22,6 +24,7 @@ export function CategoryNameForm({
   initialName = "",
   onSubmit,
 }: CategoryNameFormProps): ReactElement {
+  const { t } = useTranslation("categories");
   const { logError } = useServices();
   const [text, setText] = useState(initialName);
   const [error, setError] = useState<string>();
@@ -31,6 +34,7 @@ export function CategoryNameForm({
     setError(result.error?.issues[0]?.message);
     if (!result.success) return;
     onSubmit(result.data).catch((cause) => {
+      if (cause instanceof DuplicateCategoryNameError) return setError(t("duplicateName"));
       logError("Saving a category failed", cause);
       setError(getWriteErrorMessage(cause));
     });

@@ -9,6 +9,25 @@ import { useNow } from "../../state/clockStore";
 import { useFormatter } from "../../state/settingsStore";
 import type { TimelineDay } from "../../usecases/timelinePages";
 
+type DayHeadingProps = { dayStart: number; summary: string };
+
+export function DayHeading({ dayStart, summary }: DayHeadingProps): ReactElement {
+  return (
+    <View
+      role="heading"
+      accessible
+      className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-1 pt-4 pb-2"
+    >
+      <AppText variant="label" weight="semibold">
+        {useFormatter().formatDay(dayStart, useNow())}
+      </AppText>
+      <AppText variant="caption" weight="medium" tone="secondary" className="shrink">
+        {summary}
+      </AppText>
+    </View>
+  );
+}
+
 type DayHeaderProps = {
   day: TimelineDay;
   /** Null in a timeline of several topics, whose values cannot be added up. */
@@ -18,7 +37,6 @@ type DayHeaderProps = {
 export function DayHeader({ day, topic }: DayHeaderProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const now = useNow();
   const count = day.buckets.reduce(
     (sum, bucket) => sum + bucket.recordCount + bucket.scheduledCount,
     0,
@@ -26,21 +44,9 @@ export function DayHeader({ day, topic }: DayHeaderProps): ReactElement {
   const total = topic && day.buckets[0] ? getBucketTotal(topic, day.buckets[0]) : null;
   const formatTotal = topic?.cumulative ? formatter.formatSignedValue : formatter.formatValue;
 
-  return (
-    <View
-      role="heading"
-      accessible
-      className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-1 pt-4 pb-2"
-    >
-      <AppText variant="label" weight="semibold">
-        {formatter.formatDay(day.start, now)}
-      </AppText>
-      <AppText variant="caption" weight="medium" tone="secondary" className="shrink">
-        {joinFacts([
-          t("logCount", { count }),
-          topic && total !== null && formatTotal(topic, total),
-        ])}
-      </AppText>
-    </View>
-  );
+  const summary = joinFacts([
+    t("logCount", { count }),
+    topic && total !== null && formatTotal(topic, total),
+  ]);
+  return <DayHeading dayStart={day.start} summary={summary} />;
 }

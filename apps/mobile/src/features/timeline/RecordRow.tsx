@@ -11,7 +11,7 @@ import { CardSlice } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
 import { ValueText } from "../../components/ValueText";
-import { useClockStore } from "../../state/clockStore";
+import { useClockStore, useNow } from "../../state/clockStore";
 import { useFormatter, useSettings } from "../../state/settingsStore";
 import { useColors, useTopicPalette } from "../../theme/useTheme";
 
@@ -37,6 +37,15 @@ function Rail({ color, isFirst, isHollow }: RailProps): ReactElement {
       />
       <View className="w-0.5 grow bg-border" />
     </View>
+  );
+}
+
+/** The day's header can be far above a record that the timeline opens at. */
+function DayLabel({ time }: { time: number }): ReactElement {
+  return (
+    <AppText variant="caption" weight="semibold" tone="accent">
+      {useFormatter().formatDay(time, useNow())}
+    </AppText>
   );
 }
 
@@ -87,6 +96,7 @@ export const RecordRow = memo(function RecordRow({
         </AppText>
         <Rail color={solid} isFirst={isFirst} isHollow={isFuture} />
         <View className={`flex-1 items-start gap-0.5 pb-1.5 ${topPadding}`}>
+          {isHighlighted && !isFirst && <DayLabel time={loggedAt} />}
           {showsTopicName && (
             <AppText variant="label" weight="semibold" color={solid} className="max-w-full">
               {topic.name}

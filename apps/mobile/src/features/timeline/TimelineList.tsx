@@ -1,37 +1,55 @@
 import type { Topic } from "@meantime/domain";
 import { FlashList } from "@shopify/flash-list";
-import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
 
-import type { TimelinePage } from "../../usecases/timelinePages";
 import { DayHeader } from "./DayHeader";
 import { RecordRow } from "./RecordRow";
 import { buildTimelineItems, type TimelineItem } from "./timelineItems";
+import type { TimelineQuery } from "./useTimelinePages";
+
+/** In viewport heights from either end of the loaded rows. */
+const OLDER_PAGE_THRESHOLD = 2;
+const NEWER_PAGE_THRESHOLD = 1;
 
 type TimelineListProps = {
   /** The result of `useTimelinePages` for `topics`. */
-  query: UseInfiniteQueryResult<InfiniteData<TimelinePage>>;
+  query: TimelineQuery;
   topics: Topic[];
   highlightedRecordId?: string;
+  /** Whether the list opens scrolled to the highlighted record. */
+  opensAtHighlight?: boolean;
+  /** Shown above the newest record. It can unmount while off screen, so keep its state outside. */
   header?: ReactElement;
   footer?: ReactElement;
   bottomPadding?: number;
 };
+
+/** The index of the row above `recordId`, which gives it context; undefined for the list's top. */
+function findInitialIndex(items: TimelineItem[], recordId: string | undefined): number | undefined {
+  const index = items.findIndex((item) => item.key === recordId) - 1;
+  return index > 1 ? index : undefined;
+}
 
 /** Records by day, for one topic or several. Loads further pages in both directions. */
 export function TimelineList({
   query,
   topics,
   highlightedRecordId,
-  header,
+  opensAtHighlight,
+  header = <View className="h-1" />,
   footer,
   bottomPadding = 24,
 }: TimelineListProps): ReactElement {
   const pages = query.data?.pages;
   const items = useMemo(() => buildTimelineItems(pages ?? []), [pages]);
+  const [initialIndex] = useState(() =>
+    opensAtHighlight ? findInitialIndex(items, highlightedRecordId) : undefined,
+  );
   const onlyTopic = topics.length === 1 ? (topics[0] ?? null) : null;
 
   function renderItem({ item }: { item: TimelineItem }): ReactElement | null {
+    if (item.type === "start") return header;
     if (item.type === "day") return <DayHeader day={item.day} topic={onlyTopic} />;
     const topic = topics.find(({ id }) => id === item.record.topicId);
     if (!topic) return null;
@@ -53,16 +71,13 @@ export function TimelineList({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
-      ListHeaderComponent={header}
+      initialScrollIndex={initialIndex}
       ListFooterComponent={footer}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomPadding }}
-      // A new record must appear at the top, except while newer pages are being prepended.
-      maintainVisibleContentPosition={{ disabled: highlightedRecordId === undefined }}
-      onEndReachedThreshold={2}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-      onStartReached={() =>
-        query.hasPreviousPage && query.fetchPreviousPage({ cancelRefetch: false })
-      }
+      onEndReachedThreshold={OLDER_PAGE_THRESHOLD}
+      onEndReached={() => query.loadPage("older")}
+      onStartReachedThreshold={NEWER_PAGE_THRESHOLD}
+      onStartReached={() => query.loadPage("newer")}
     />
   );
 }

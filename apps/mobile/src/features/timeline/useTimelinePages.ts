@@ -1,28 +1,30 @@
-import {
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  useInfiniteQuery,
-} from "@tanstack/react-query";
+import { type UseInfiniteQueryResult, useInfiniteQuery } from "@tanstack/react-query";
+import { useId } from "react";
 
-import type { TimelineCursor } from "../../repositories/timelineRepository";
+import type { RecordKey } from "../../repositories/timelineRepository";
 import { useServices } from "../../state/servicesContext";
+import type { TimelineScope } from "../../usecases/timelinePages";
 import {
-  loadTimelinePage,
-  type TimelinePage,
-  type TimelineScope,
-} from "../../usecases/timelinePages";
+  createTimelineQueryOptions,
+  fetchAdjacentPage,
+  type PagingDirection,
+  type TimelineData,
+} from "./timelineQuery";
 
-/** Pages of `scope`, newest first, starting at `initialCursor` or at the newest record. */
+export type TimelineQuery = UseInfiniteQueryResult<TimelineData> & {
+  /** Also drops distant pages, so a list that calls it must page in both directions. */
+  loadPage(direction: PagingDirection): void;
+};
+
+/** Pages of `scope`, newest first, starting around `anchor` or at the newest record. */
 export function useTimelinePages(
   scope: TimelineScope,
-  initialCursor: TimelineCursor | null = null,
-): UseInfiniteQueryResult<InfiniteData<TimelinePage>> {
-  const { database, clock } = useServices();
-  return useInfiniteQuery({
-    queryKey: ["timeline", scope, initialCursor],
-    queryFn: ({ pageParam }) => loadTimelinePage(database, scope, pageParam, clock.getTime()),
-    initialPageParam: initialCursor,
-    getNextPageParam: (page) => page.olderCursor,
-    getPreviousPageParam: (page) => page.newerCursor,
-  });
+  anchor: RecordKey | null = null,
+): TimelineQuery {
+  const options = createTimelineQueryOptions(useServices(), useId(), scope, anchor);
+  const query = useInfiniteQuery(options);
+  return {
+    ...query,
+    loadPage: (direction) => void fetchAdjacentPage(query, options.queryKey, direction),
+  };
 }

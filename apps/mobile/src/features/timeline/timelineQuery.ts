@@ -1,0 +1,79 @@
+import {
+  type InfiniteData,
+  type InfiniteQueryObserverOptions,
+  type InfiniteQueryObserverResult,
+  keepPreviousData,
+  type QueryKey,
+} from "@tanstack/react-query";
+
+import type { AppServices } from "../../platform/appServices";
+import type { RecordKey } from "../../repositories/timelineRepository";
+import { queryClient } from "../../state/queryClient";
+import {
+  loadTimelinePage,
+  type TimelinePage,
+  type TimelinePosition,
+  type TimelineScope,
+} from "../../usecases/timelinePages";
+
+/**
+ * A write refetches every loaded page, so a list that reaches the maximum drops its farthest pages.
+ * The `maxPages` option is unsuitable: it can leave the item count unchanged, and FlashList then
+ * loses the scroll position.
+ */
+const MAX_PAGE_COUNT = 10;
+const RETAINED_PAGE_COUNT = 4;
+
+export type TimelineData = InfiniteData<TimelinePage>;
+export type PagingDirection = "older" | "newer";
+
+type TimelineQueryOptions = InfiniteQueryObserverOptions<
+  TimelinePage,
+  Error,
+  TimelineData,
+  QueryKey,
+  TimelinePosition
+>;
+
+/** `listId` keeps lists of the same scope apart, since each holds the pages near its viewport. */
+export function createTimelineQueryOptions(
+  { database, clock }: AppServices,
+  listId: string,
+  scope: TimelineScope,
+  anchor: RecordKey | null,
+): TimelineQueryOptions {
+  return {
+    queryKey: ["timeline", listId, scope, anchor],
+    queryFn: ({ pageParam }) => loadTimelinePage(database, scope, pageParam, clock.getTime()),
+    initialPageParam: anchor && { direction: "around", key: anchor },
+    getNextPageParam: (page) => page.olderCursor,
+    getPreviousPageParam: (page) => page.newerCursor,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  };
+}
+
+function dropFarthestPages(queryKey: QueryKey, direction: PagingDirection): void {
+  const data = queryClient.getQueryData<TimelineData>(queryKey);
+  if (!data || data.pages.length < MAX_PAGE_COUNT) return;
+  const start = direction === "older" ? data.pages.length - RETAINED_PAGE_COUNT : 0;
+  queryClient.setQueryData<TimelineData>(queryKey, {
+    pages: data.pages.slice(start, start + RETAINED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(start, start + RETAINED_PAGE_COUNT),
+  });
+}
+
+/** Extends the loaded pages of `query` in `direction`. A failure becomes the query's error. */
+export async function fetchAdjacentPage(
+  query: InfiniteQueryObserverResult<TimelineData>,
+  queryKey: QueryKey,
+  direction: PagingDirection,
+): Promise<void> {
+  // Joins a running fetch: cancelling the refetch after a write would keep outdated rows.
+  if (queryClient.isFetching({ queryKey }) > 0) await query.refetch({ cancelRefetch: false });
+  const pages = queryClient.getQueryData<TimelineData>(queryKey)?.pages ?? [];
+  if (!(direction === "older" ? pages.at(-1)?.olderCursor : pages[0]?.newerCursor)) return;
+  dropFarthestPages(queryKey, direction);
+  const fetchPage = direction === "older" ? query.fetchNextPage : query.fetchPreviousPage;
+  await fetchPage({ cancelRefetch: false });
+}
