@@ -24,16 +24,16 @@ export function CategoryDetailScreen({
   const query = useCategoriesAndTopics();
   const [isChoosingTopics, setIsChoosingTopics] = useState(false);
   const category = query.data?.categories.find(({ id }) => id === categoryId);
-  const hasAnyTopic = Boolean(query.data?.topics.length);
+  const categoryTopics =
+    query.data?.topics.filter((topic) => topic.categoryId === categoryId) ?? [];
 
   function renderContent({ topics }: CategoriesAndTopics): ReactElement | null {
     // A category that was created a moment ago arrives with the running refetch.
     if (!category) return query.isFetching ? null : <MissingItemRedirect message={t("missing")} />;
-    const categoryTopics = topics.filter((topic) => topic.categoryId === categoryId);
     if (categoryTopics.length > 0) return <CategoryTimeline topics={categoryTopics} />;
     return (
       <EmptyState icon={Layers} title={t("noTopicsTitle")} message={t("noTopicsMessage")}>
-        {hasAnyTopic ? (
+        {topics.length > 0 ? (
           <Button label={t("chooseTopics")} onPress={() => setIsChoosingTopics(true)} />
         ) : (
           <Button label={t("createTopic")} onPress={() => navigation.navigate("TopicEditor", {})} />
@@ -44,7 +44,7 @@ export function CategoryDetailScreen({
 
   const header = (
     <ScreenHeader title={category?.name}>
-      {hasAnyTopic && category && (
+      {categoryTopics.length > 0 && (
         <IconButton
           icon={ListChecks}
           label={t("chooseTopics")}

@@ -1,17 +1,37 @@
 import type { Topic } from "@meantime/domain";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
 
+import { AppText } from "../../components/AppText";
 import { QueryView } from "../../components/QueryView";
 import { useScrollPadding } from "../../components/Screen";
 import { TimelineList } from "../timeline/TimelineList";
+import { hasTimelineRecords } from "../timeline/timelineItems";
 import { useTimelinePages } from "../timeline/useTimelinePages";
+import { DailyTotalsCard, type DailyTotalsView } from "./DailyTotalsCard";
 
+/** The daily totals of `topics`, above their combined records. */
 export function CategoryTimeline({ topics }: { topics: Topic[] }): ReactElement {
+  const { t } = useTranslation();
   const query = useTimelinePages({ topicIds: topics.map(({ id }) => id) });
   const { paddingBottom } = useScrollPadding();
+  const [view, setView] = useState<DailyTotalsView>({ weekOffset: 0, isExpanded: false });
+  const emptyNotice = (
+    <AppText tone="secondary" align="center" className="py-8">
+      {t("noLogsYet")}
+    </AppText>
+  );
   return (
     <QueryView query={query}>
-      {() => <TimelineList query={query} topics={topics} bottomPadding={paddingBottom} />}
+      {(data) => (
+        <TimelineList
+          query={query}
+          topics={topics}
+          header={<DailyTotalsCard topics={topics} view={view} onChangeView={setView} />}
+          footer={hasTimelineRecords(data) ? undefined : emptyNotice}
+          bottomPadding={paddingBottom}
+        />
+      )}
     </QueryView>
   );
 }
