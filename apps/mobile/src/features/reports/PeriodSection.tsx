@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Chip } from "../../components/Chip";
+import { DayPicker } from "../../components/calendar/DayPicker";
+import { LinkRow } from "../../components/rows/LinkRow";
+import { RowGroup } from "../../components/rows/RowGroup";
+import { SectionHeader } from "../../components/SectionHeader";
+import { PickerSheet } from "../../components/sheets/PickerSheet";
+import { useFormatter } from "../../state/settingsStore";
+import { PERIOD_PRESETS, type ReportPeriod } from "../../usecases/reports/reportRequest";
+import type { ReportForm } from "./useReportForm";
+
+const DAY_FIELDS = ["firstDay", "lastDay"] as const;
+
+export function PeriodSection({ form }: { form: ReportForm }): ReactElement {
+  const { t } = useTranslation("reports");
+  const formatter = useFormatter();
+  const [editedField, setEditedField] = useState<keyof ReportPeriod | null>(null);
+  return (
+    <>
+      <SectionHeader title={t("form.period")} />
+      <View
+        role="radiogroup"
+        aria-label={t("form.period")}
+        className="flex-row flex-wrap gap-x-2 pb-2"
+      >
+        {PERIOD_PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            label={t(`form.presets.${preset}`)}
+            isSelected={preset === form.preset}
+            onPress={() => form.setPeriod(preset)}
+          />
+        ))}
+      </View>
+      <RowGroup>
+        {DAY_FIELDS.map((field) => (
+          <LinkRow
+            key={field}
+            label={t(`form.${field}`)}
+            value={formatter.formatDate(form.period[field], "monthDayYear")}
+            onPress={() => setEditedField(field)}
+          />
+        ))}
+      </RowGroup>
+      {editedField && (
+        <PickerSheet title={t(`form.${editedField}`)} onClose={() => setEditedField(null)}>
+          <DayPicker
+            value={form.period[editedField]}
+            onChange={(day) => {
+              form.setPeriod({ ...form.period, [editedField]: day });
+              setEditedField(null);
+            }}
+          />
+        </PickerSheet>
+      )}
+    </>
+  );
+}
