@@ -39,8 +39,22 @@ export async function readRecordChunk(
   return chunk ?? null;
 }
 
-export async function deleteAllData(executor: SqlExecutor): Promise<void> {
-  await executor.run("DELETE FROM records");
+/**
+ * Deletes all categories, topics and records, then runs `insertData`. `executor` must be a
+ * transaction. Dropping `records` and indexing it afterwards is several times faster than deleting
+ * and indexing row by row.
+ */
+export async function replaceAllData(
+  executor: SqlExecutor,
+  insertData: () => Promise<void>,
+): Promise<void> {
+  const schema = await executor.query<{ type: string; sql: string }>(
+    "SELECT type, sql FROM sqlite_schema WHERE tbl_name = 'records' AND sql IS NOT NULL",
+  );
+  await executor.run("DROP TABLE records");
+  for (const { type, sql } of schema) if (type === "table") await executor.run(sql);
   await executor.run("DELETE FROM topics");
   await executor.run("DELETE FROM categories");
+  await insertData();
+  for (const { type, sql } of schema) if (type !== "table") await executor.run(sql);
 }

@@ -5,9 +5,13 @@ import { MAX_NOTE_LENGTH } from "../records";
 import { isWithinLength } from "../text";
 
 // Each reader returns undefined for invalid input. They are plain functions because they run for
-// every record, where zod is several times slower without a JIT compiler.
+// every record, and Hermes has no JIT compiler to make a zod schema that fast.
 
 const TIMESTAMP_PATTERN = z.regexes.datetime({ offset: true });
+const MINUTE_TIMESTAMP_PATTERN = z.regexes.datetime({
+  offset: true,
+  precision: z.TimePrecision.Minute,
+});
 /** The range that SQLite can format, and so the range that can be backed up again. */
 const MIN_TIMESTAMP = Date.parse("0000-01-01T00:00:00.000Z");
 const MAX_TIMESTAMP = Date.parse("9999-12-31T23:59:59.999Z");
@@ -19,7 +23,8 @@ export function readId(input: unknown): string | undefined {
 
 /** Requires "Z" or an offset, since a local time would depend on the phone that restores it. */
 export function readTimestamp(input: unknown): number | undefined {
-  if (typeof input !== "string" || !TIMESTAMP_PATTERN.test(input)) return undefined;
+  if (typeof input !== "string") return undefined;
+  if (!TIMESTAMP_PATTERN.test(input) && !MINUTE_TIMESTAMP_PATTERN.test(input)) return undefined;
   const timestamp = Date.parse(input);
   return timestamp >= MIN_TIMESTAMP && timestamp <= MAX_TIMESTAMP ? timestamp : undefined;
 }

@@ -4,7 +4,7 @@ import { DAY_MS } from "../periods";
 
 const MAX_PENDING_FAILURES = 2;
 
-const uploadErrorSchema = z.enum(["unreachable", "refused", "tooLarge", "conflict"]);
+const uploadErrorSchema = z.enum(["unreachable", "refused", "internal", "tooLarge", "conflict"]);
 
 /** Null until cloud backup is first switched on, and again once the cloud copy is deleted. */
 export const cloudBackupStateSchema = z
@@ -41,10 +41,17 @@ export function createCloudBackupState(code: string, ownerToken: string): CloudB
 
 /** After a conflict, uploads stop until the user chooses between a restore and a new code. */
 export function isUploadDue(state: CloudBackupState, now: number): boolean {
-  const { isEnabled, uploadError, lastBackupAt } = state;
+  const { isEnabled, status, uploadError, lastBackupAt } = state;
   if (!isEnabled || uploadError === "conflict") return false;
+  if (status !== "ok" || lastBackupAt === null) return true;
   // `lastBackupAt` is in the future when the clock has been set back.
-  return lastBackupAt === null || lastBackupAt > now || now - lastBackupAt >= DAY_MS;
+  return lastBackupAt > now || now - lastBackupAt >= DAY_MS;
+}
+
+/** Keeps the code, and forgets earlier failures. */
+export function applyEnabling(state: CloudBackupState, now: number): CloudBackupState {
+  const enabledState = { ...state, isEnabled: true, failureCount: 0, uploadError: null };
+  return isUploadDue(enabledState, now) ? { ...enabledState, status: "pending" } : enabledState;
 }
 
 export function applyUploadSuccess(state: CloudBackupState, time: number): CloudBackupState {
@@ -57,7 +64,11 @@ export function applyUploadFailure(
   uploadError: UploadError,
 ): CloudBackupState {
   const failureCount = state.failureCount + 1;
-  const isTransient = uploadError === "unreachable" || uploadError === "refused";
+  const isTransient = uploadError !== "tooLarge" && uploadError !== "conflict";
   const status = isTransient && failureCount <= MAX_PENDING_FAILURES ? "pending" : "failed";
   return { ...state, status, failureCount, uploadError };
+}
+
+export function hasUploadFailed(state: CloudBackupState): boolean {
+  return state.isEnabled && state.status === "failed";
 }

@@ -2,7 +2,7 @@ import type { Backup, CloudBackupState, Settings } from "@meantime/domain";
 
 import type { SqlExecutor } from "../../db/database";
 import type { AppServices } from "../../platform/appServices";
-import { deleteAllData } from "../../repositories/backupRepository";
+import { replaceAllData } from "../../repositories/backupRepository";
 import { upsertCategory } from "../../repositories/categoryRepository";
 import { readCloudState, writeCloudState } from "../../repositories/cloudBackupRepository";
 import { insertRecords } from "../../repositories/recordRepository";
@@ -35,27 +35,34 @@ function getChangedSettings(current: Settings, restored: Partial<Settings>): Par
   );
 }
 
+async function insertBackup(
+  executor: SqlExecutor,
+  { categories, topics, records }: Backup,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  for (const category of categories) await upsertCategory(executor, category);
+  for (const topic of topics) await upsertTopic(executor, topic);
+  for (let index = 0; index < records.length; index += RECORDS_PER_INSERT) {
+    onProgress?.(index / records.length);
+    await insertRecords(executor, records.slice(index, index + RECORDS_PER_INSERT));
+  }
+}
+
 /** Replaces all data in one transaction, which starts with `updateRestorePoints`. */
 async function replaceData(
   services: AppServices,
-  { settings, categories, topics, records }: Backup,
+  backup: Backup,
   updateRestorePoints: (executor: SqlExecutor, currentSettings: Settings) => Promise<void>,
   onProgress?: ProgressListener,
 ): Promise<void> {
   const currentSettings = await loadSettings(services);
-  const changedSettings = getChangedSettings(currentSettings, settings);
+  const changedSettings = getChangedSettings(currentSettings, backup.settings);
   // A toast's Undo would write a replaced record into the restored data.
   dismissToast();
 
   await services.database.runTransaction(async (executor) => {
     await updateRestorePoints(executor, currentSettings);
-    await deleteAllData(executor);
-    for (const category of categories) await upsertCategory(executor, category);
-    for (const topic of topics) await upsertTopic(executor, topic);
-    for (let index = 0; index < records.length; index += RECORDS_PER_INSERT) {
-      onProgress?.(index / records.length);
-      await insertRecords(executor, records.slice(index, index + RECORDS_PER_INSERT));
-    }
+    await replaceAllData(executor, () => insertBackup(executor, backup, onProgress));
     await writeFormats(executor, changedSettings);
   });
 

@@ -1,0 +1,57 @@
+import { formatBackupCode } from "@meantime/domain";
+import Copy from "lucide-react-native/icons/copy";
+import Share2 from "lucide-react-native/icons/share-2";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "../../components/AppText";
+import { IconButton } from "../../components/IconButton";
+import { useServices } from "../../state/servicesContext";
+import { showToast } from "../../state/toastStore";
+import { useWriteAction } from "../../state/useWriteAction";
+
+export function BackupCodePanel({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation("backup");
+  const { device } = useServices();
+  const runAction = useWriteAction();
+  const formattedCode = formatBackupCode(code);
+
+  async function copyCode(): Promise<void> {
+    await device.copyText(formattedCode);
+    showToast({ kind: "success", message: t("cloud.codeCopied") });
+  }
+
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center justify-end rounded-control bg-surfaceMuted py-2 ps-3 pe-1">
+        <View className="shrink grow">
+          <AppText variant="caption" tone="secondary">
+            {t("cloud.code")}
+          </AppText>
+          {/* Screen readers would pronounce each group as a word. */}
+          <AppText
+            selectable
+            aria-label={[...code].join(" ")}
+            weight="semibold"
+            className="tracking-wide"
+          >
+            {formattedCode}
+          </AppText>
+        </View>
+        <View className="flex-row">
+          <IconButton icon={Copy} label={t("cloud.copyCode")} onPress={() => runAction(copyCode)} />
+          {/* The code alone, so that the shared text can be pasted into Restore from cloud. */}
+          <IconButton
+            icon={Share2}
+            label={t("cloud.shareCode")}
+            onPress={() => runAction(() => device.shareText(formattedCode))}
+          />
+        </View>
+      </View>
+      <AppText variant="caption" tone="secondary">
+        {t("cloud.codeAdvice")}
+      </AppText>
+    </>
+  );
+}

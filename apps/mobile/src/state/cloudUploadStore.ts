@@ -1,0 +1,3 @@
+import { create } from "zustand";
+
+export const useCloudUploadStore = create<{ isUploading: boolean }>(() => ({ isUploading: false }));
