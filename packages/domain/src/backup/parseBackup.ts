@@ -38,14 +38,18 @@ function requireField<Field>(field: Field | undefined, index: number, name: stri
 
 function parseRecord(input: unknown, index: number): LogRecord {
   if (!isObject(input)) throw new BackupError("invalidField", `records[${index}]`);
+  const createdAt = readTimestamp(input.createdAt);
+  // Most records have never been edited, and timestamps take most of the parsing time.
+  const updatedAt =
+    input.updatedAt === input.createdAt ? createdAt : readTimestamp(input.updatedAt);
   return {
     id: requireField(readId(input.id), index, "id"),
     topicId: requireField(readId(input.topicId), index, "topicId"),
     loggedAt: requireField(readTimestamp(input.loggedAt), index, "loggedAt"),
     value: requireField(readValue(input.value), index, "value"),
     note: requireField(readNote(input.note), index, "note"),
-    createdAt: requireField(readTimestamp(input.createdAt), index, "createdAt"),
-    updatedAt: requireField(readTimestamp(input.updatedAt), index, "updatedAt"),
+    createdAt: requireField(createdAt, index, "createdAt"),
+    updatedAt: requireField(updatedAt, index, "updatedAt"),
   };
 }
 
