@@ -23,6 +23,12 @@ function createFieldSchema<Field>(
   });
 }
 
+function createOptionalTextSchema(maxLength: number): z.ZodType<string> {
+  return createTextSchema(maxLength)
+    .nullish()
+    .transform((text) => text ?? "");
+}
+
 const idSchema = createFieldSchema(readId);
 const timestampSchema = createFieldSchema(readTimestamp);
 
@@ -33,7 +39,7 @@ const topicSchema = z.object({
   name: createTextSchema(MAX_TOPIC_NAME_LENGTH).min(1),
   icon: z.string(),
   color: z.string(),
-  unit: createTextSchema(MAX_UNIT_LENGTH),
+  unit: createOptionalTextSchema(MAX_UNIT_LENGTH),
   recordType: z.enum(RECORD_TYPES),
   cumulative: z.boolean(),
   noteOptional: z.boolean().default(false),
@@ -42,7 +48,7 @@ const topicSchema = z.object({
   templateKey: z.string().nullable().default(null),
   reminderEnabled: z.boolean(),
   reminderMinutes: reminderMinutesSchema,
-  reminderText: createTextSchema(MAX_REMINDER_TEXT_LENGTH),
+  reminderText: createOptionalTextSchema(MAX_REMINDER_TEXT_LENGTH),
   sortOrder: z.int(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -63,6 +63,11 @@ describe("ordinary variations", () => {
     expect((await parseWithTopic({ noteOptional: undefined })).topics[0].noteOptional).toBe(false);
   });
 
+  it("reads a null unit and an omitted reminder text as empty", async () => {
+    const { topics } = await parseWithTopic({ unit: null, reminderText: undefined });
+    expect(topics[0]).toMatchObject({ unit: "", reminderText: "" });
+  });
+
   it("rounds a default value to the digit limits", async () => {
     expect((await parseWithTopic({ defaultValue: 0.1 + 0.2 })).topics[0].defaultValue).toBe(0.3);
   });

@@ -10,12 +10,17 @@ import { IconButton } from "../../components/IconButton";
 import { useServices } from "../../state/servicesContext";
 import { showToast } from "../../state/toastStore";
 import { useWriteAction } from "../../state/useWriteAction";
+import { useIsRightToLeft } from "../../theme/useTheme";
+
+/** Keeps the groups in order in a right-to-left layout when the code starts with digits. */
+const LEFT_TO_RIGHT_MARK = "\u200e";
 
 export function BackupCodePanel({ code }: { code: string }): ReactElement {
   const { t } = useTranslation("backup");
   const { device } = useServices();
   const runAction = useWriteAction();
   const formattedCode = formatBackupCode(code);
+  const displayedCode = useIsRightToLeft() ? LEFT_TO_RIGHT_MARK + formattedCode : formattedCode;
 
   async function copyCode(): Promise<void> {
     await device.copyText(formattedCode);
@@ -36,7 +41,7 @@ export function BackupCodePanel({ code }: { code: string }): ReactElement {
             weight="semibold"
             className="tracking-wide"
           >
-            {formattedCode}
+            {displayedCode}
           </AppText>
         </View>
         <View className="flex-row">

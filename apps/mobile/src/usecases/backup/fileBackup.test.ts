@@ -130,6 +130,15 @@ describe("restoring", () => {
     expect(useToastStore.getState().toast).toBeNull();
   });
 
+  it("schedules the restored reminders", async () => {
+    const phone = await createNodeServices({ now: "2027-01-13 12:00" });
+    phone.reminderScheduler.permissionStatus = "granted";
+    await restoreFile(phone, FIXTURE_BYTES);
+    await expect
+      .poll(phone.reminderScheduler.getPendingReminders)
+      .toMatchObject([{ title: "Weight", fireAt: Date.UTC(2027, 0, 14, 6, 15) }]);
+  });
+
   it("updates the widgets", async () => {
     const phone = await createPhone();
     await restoreFile(phone, FIXTURE_BYTES);
