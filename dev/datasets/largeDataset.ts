@@ -1,36 +1,56 @@
-import { DAY_MS, type LogRecord } from "@meantime/domain";
+import { DAY_MS, type LogRecord, type Topic } from "@meantime/domain";
 
 import { buildRecord, buildTopic, type Dataset } from "../builders";
 import { createRandom, pickRandomItem } from "./random";
 
-const TEN_YEARS_MS = 3653 * DAY_MS;
+const YEAR_MS = 365.25 * DAY_MS;
+const OTHER_TOPIC_COUNT = 49;
+const OTHER_TOPIC_RECORD_COUNT = 100;
 const NOTES = [
   "Slight headache",
   "After the lunchtime run",
   "Fell asleep halfway through",
 ] as const;
 
-/** 50 topics; "topic-0" holds 100,000 irregular records over ten years. */
-export function createLargeDataset(now: number): Dataset {
-  const random = createRandom(1);
-  const topics = Array.from({ length: 50 }, (_, index) =>
-    buildTopic({
-      id: `topic-${index}`,
-      name: `Topic ${index}`,
-      sortOrder: index,
-      defaultValue: 250,
-    }),
+export type LargeDatasetOptions = { recordCount?: number; yearCount?: number; seed?: number };
+
+function buildNumberedTopic(index: number): Topic {
+  return buildTopic({
+    id: `topic-${index}`,
+    name: `Topic ${index}`,
+    sortOrder: index,
+    defaultValue: 250,
+  });
+}
+
+export const LARGE_TOPIC = buildNumberedTopic(0);
+
+/** 50 topics. LARGE_TOPIC holds `recordCount` irregular records over the last `yearCount` years. */
+export function createLargeDataset(
+  now: number,
+  { recordCount = 100_000, yearCount = 10, seed = 1 }: LargeDatasetOptions = {},
+): Dataset {
+  const random = createRandom(seed);
+
+  function createRecords(topic: Topic, length: number): LogRecord[] {
+    return Array.from({ length }, () =>
+      buildRecord(now - Math.floor(random() * yearCount * YEAR_MS), {
+        // As long as the UUIDs that the app creates, which affects the size of indexes and files.
+        id: crypto.randomUUID(),
+        topicId: topic.id,
+        value: Math.round(random() * 5000) / 10,
+        note: random() < 0.2 ? pickRandomItem(random, NOTES) : null,
+      }),
+    ).sort((left, right) => left.loggedAt - right.loggedAt);
+  }
+
+  const otherTopics = Array.from({ length: OTHER_TOPIC_COUNT }, (_, index) =>
+    buildNumberedTopic(index + 1),
   );
-  const records = topics.flatMap((topic, index) =>
-    Array.from(
-      { length: index === 0 ? 100_000 : 100 },
-      (): LogRecord =>
-        buildRecord(now - Math.floor(random() * TEN_YEARS_MS), {
-          topicId: topic.id,
-          value: Math.round(random() * 5000) / 10,
-          note: random() < 0.2 ? pickRandomItem(random, NOTES) : null,
-        }),
+  return {
+    topics: [LARGE_TOPIC, ...otherTopics],
+    records: createRecords(LARGE_TOPIC, recordCount).concat(
+      otherTopics.flatMap((topic) => createRecords(topic, OTHER_TOPIC_RECORD_COUNT)),
     ),
-  );
-  return { topics, records };
+  };
 }

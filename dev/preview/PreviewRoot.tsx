@@ -6,6 +6,7 @@ import { type Dataset, seedDatabase } from "../builders";
 import { installPhoneStyles } from "./phoneStyles";
 import { readPreviewOptions } from "./previewOptions";
 import { createPreviewServices, type PreviewServices } from "./previewServices";
+import { installTextInputShim } from "./textInputShim";
 import { WidgetGallery } from "./WidgetGallery";
 
 declare global {
@@ -19,6 +20,7 @@ type Preview = { services: PreviewServices; options: URLSearchParams };
 
 async function startPreview(): Promise<Preview> {
   const options = readPreviewOptions();
+  installTextInputShim();
   installPhoneStyles(Number(options.get("fontScale") ?? 1));
   const services = await createPreviewServices(options);
   window.preview = {
