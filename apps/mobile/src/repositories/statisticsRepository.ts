@@ -1,4 +1,4 @@
-import { type IntervalFigures, MINUTE_MS, type TimeRange } from "@meantime/domain";
+import { MINUTE_MS, type TimeRange } from "@meantime/domain";
 
 import type { SqlExecutor } from "../db/database";
 
@@ -7,7 +7,7 @@ export type DatedValue = { value: number; loggedAt: number };
 /** Every time zone's offset is a multiple of this, so no slot spans two local hours. */
 const TIME_SLOT_MS = 15 * MINUTE_MS;
 
-const IN_RANGE = "topic_id = $topicId AND logged_at >= $start AND logged_at < $end";
+export const IN_RANGE = "topic_id = $topicId AND logged_at >= $start AND logged_at < $end";
 
 /** Includes scheduled records. Null without records. */
 export async function getFirstLoggedTime(
@@ -54,9 +54,10 @@ export async function findExtremeValue(
   extreme: "max" | "min",
 ): Promise<DatedValue | null> {
   const [row] = await executor.query<DatedValue>(
-    `SELECT value, logged_at AS loggedAt FROM records
+    `SELECT value, logged_at AS loggedAt FROM records INDEXED BY records_by_value
      WHERE ${IN_RANGE} AND value = (
-       SELECT ${extreme}(value) FROM records WHERE ${IN_RANGE} AND value IS NOT NULL
+       SELECT ${extreme}(value) FROM records INDEXED BY records_by_value
+       WHERE ${IN_RANGE} AND value IS NOT NULL
      ) ORDER BY logged_at DESC LIMIT 1`,
     { topicId, start, end },
   );
@@ -69,14 +70,15 @@ export async function listLoggedRangeIndexes(
   topicId: string,
   ranges: TimeRange[],
 ): Promise<number[]> {
-  const rows = await executor.query<{ position: number }>(
-    `SELECT key AS position FROM json_each($ranges) AS request WHERE EXISTS (
+  // One JSON text is quicker to pass to JavaScript than thousands of rows.
+  const [row] = await executor.query<{ indexes: string }>(
+    `SELECT json_group_array(key ORDER BY key) AS indexes FROM json_each($ranges) AS request WHERE EXISTS (
        SELECT 1 FROM records WHERE topic_id = $topicId
          AND logged_at >= request.value ->> 0 AND logged_at < request.value ->> 1
-     ) ORDER BY key`,
+     )`,
     { topicId, ranges: JSON.stringify(ranges.map(({ start, end }) => [start, end])) },
   );
-  return rows.map((row) => row.position);
+  return JSON.parse(row?.indexes ?? "[]");
 }
 
 /** The record count of each quarter of an hour that has records; `loggedAt` is a time within it. */
@@ -90,20 +92,4 @@ export function countRecordsByTimeSlot(
      WHERE ${IN_RANGE} GROUP BY logged_at / ${TIME_SLOT_MS}`,
     { topicId, start, end },
   );
-}
-
-/** Over the intervals whose two records are both in the range. Null with fewer than 2 records. */
-export async function aggregateIntervals(
-  executor: SqlExecutor,
-  topicId: string,
-  { start, end }: TimeRange,
-): Promise<IntervalFigures | null> {
-  const [figures] = await executor.query<IntervalFigures>(
-    `SELECT min(gap) AS shortestMs, avg(gap) AS averageMs, max(gap) AS longestMs FROM (
-       SELECT logged_at - lag(logged_at) OVER (ORDER BY logged_at) AS gap
-       FROM records WHERE ${IN_RANGE}
-     ) HAVING count(gap) > 0`,
-    { topicId, start, end },
-  );
-  return figures ?? null;
 }

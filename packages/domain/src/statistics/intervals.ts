@@ -7,6 +7,7 @@ const MIN_INTERVALS_FOR_FORECAST = 5;
 /** The time between two adjacent records. `recordId` is that of the later one, at `end`. */
 export type Interval = { recordId: string; start: number; end: number; durationMs: number };
 
+/** `shortestMs` is floored to the minute, as every interval is when it is shown. */
 export type IntervalFigures = { shortestMs: number; averageMs: number; longestMs: number };
 
 /** The interval that ends at each of `records`, in the same order. A first record has none. */

@@ -8,8 +8,8 @@ import {
 } from "@meantime/domain";
 
 import type { SqlExecutor } from "../../db/database";
+import { aggregateIntervals } from "../../repositories/intervalRepository";
 import {
-  aggregateIntervals,
   countRecordsInRange,
   type DatedValue,
   findExtremeValue,
@@ -27,13 +27,27 @@ export type OverallStatistics = LoggedDayFigures & {
   intervals: IntervalFigures | null;
 };
 
+/** `recordCount` is that of `range`. Counting reads every record, so callers share the count. */
+async function loadCountedIntervalFigures(
+  executor: SqlExecutor,
+  topicId: string,
+  range: TimeRange,
+  recordCount: number,
+): Promise<IntervalFigures | null> {
+  const aggregate = await aggregateIntervals(executor, topicId, range);
+  if (!aggregate) return null;
+  const { shortestMs, longestMs, totalMs } = aggregate;
+  return { shortestMs, averageMs: totalMs / (recordCount - 1), longestMs };
+}
+
 /** Between the records in `range`, scheduled ones included. Null with fewer than 2 records. */
-export function loadIntervalFigures(
+export async function loadIntervalFigures(
   executor: SqlExecutor,
   topicId: string,
   range = ALL_TIME,
 ): Promise<IntervalFigures | null> {
-  return aggregateIntervals(executor, topicId, range);
+  const recordCount = await countRecordsInRange(executor, topicId, range);
+  return loadCountedIntervalFigures(executor, topicId, range, recordCount);
 }
 
 async function loadLoggedDayFigures(
@@ -58,11 +72,19 @@ export async function loadOverallStatistics(
   range = ALL_TIME,
 ): Promise<OverallStatistics> {
   const elapsedRange = { start: range.start, end: Math.min(range.end, now + 1) };
+  const scheduledRange = { start: Math.max(range.start, now + 1), end: range.end };
+  const recordCount = await countRecordsInRange(executor, topicId, elapsedRange);
+  const scheduledCount = await countRecordsInRange(executor, topicId, scheduledRange);
   return {
     ...(await loadLoggedDayFigures(executor, topicId, elapsedRange)),
-    recordCount: await countRecordsInRange(executor, topicId, elapsedRange),
+    recordCount,
     highest: await findExtremeValue(executor, topicId, elapsedRange, "max"),
     lowest: await findExtremeValue(executor, topicId, elapsedRange, "min"),
-    intervals: await loadIntervalFigures(executor, topicId, range),
+    intervals: await loadCountedIntervalFigures(
+      executor,
+      topicId,
+      range,
+      recordCount + scheduledCount,
+    ),
   };
 }
