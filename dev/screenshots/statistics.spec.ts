@@ -11,10 +11,10 @@ defineScene("stats", async ({ page, t, openPreview, findControl, captureScreen }
   await captureScreen("stats-day");
   await findControl(t("statistics:period.month"), "radio").click();
   await findControl(t("statistics:period.previous")).click();
+  await captureScreen("stats-month");
   await page.getByRole("button", { name: "ml" }).nth(20).click();
   await captureScreen("stats-month-reading");
   await findControl(t("statistics:period.year"), "radio").click();
-  await findControl(t("statistics:period.previous")).click();
   await findControl(t("statistics:metrics.averagePerDay"), "radio").click();
   await captureScreen("stats-year");
   await page.getByText(t("statistics:overall.lowest"), { exact: true }).scrollIntoViewIfNeeded();
@@ -65,26 +65,31 @@ const EDGE_CASES: Record<string, { values: (number | null)[]; topic?: Partial<To
   },
 };
 
-for (const [name, { values, topic }] of Object.entries(EDGE_CASES)) {
-  defineScene(`chart edge case: ${name}`, async (scene) => {
-    const { t, openPreview, addData, findControl, captureScreen } = scene;
-    await openPreview("/", { dataset: "empty", now: "2027-01-17 15:20" });
+defineScene("chart edge cases", async ({ t, openPreview, addData, findControl, captureScreen }) => {
+  await openPreview("/", { dataset: "empty", now: "2027-01-17 15:20" });
+  for (const [name, { values, topic }] of Object.entries(EDGE_CASES)) {
     await addData({
-      topics: [buildTopic(topic)],
+      topics: [buildTopic({ id: name, name, ...topic })],
       records: values.flatMap((value, index) =>
-        value === null ? [] : [buildRecord(`2027-01-${11 + index} 08:00`, { value })],
+        value === null
+          ? []
+          : [buildRecord(`2027-01-${11 + index} 08:00`, { topicId: name, value })],
       ),
     });
-    await findControl("Water").click();
-    await findControl(t("topics:detail.interval"), "tab").click();
-    await captureScreen(`chart-${name}-intervals`);
+    await findControl(name).click();
+    if (values.length <= 3) {
+      await findControl(t("topics:detail.interval"), "tab").click();
+      await captureScreen(`chart-${name}-intervals`);
+    }
     await findControl(t("topics:detail.stats"), "tab").click();
     await captureScreen(`chart-${name}-bars`);
-    if (values.length === 0) return;
-    await findControl(t("statistics:metrics.lastValue"), "radio").click();
-    await captureScreen(`chart-${name}-line`);
-  });
-}
+    if (values.length > 0) {
+      await findControl(t("statistics:metrics.lastValue"), "radio").click();
+      await captureScreen(`chart-${name}-line`);
+    }
+    await findControl(t("actions.back")).click();
+  }
+});
 
 defineScene("stats failure", async ({ t, openPreview, findControl, captureScreen }) => {
   await openPreview("/topics/water", { sqlFault: "min(logged_at)" });

@@ -62,6 +62,7 @@ export function BarChart(chart: ChartProps): ReactElement {
         scale={scale}
         renderMarks={(plot) => (
           <>
+            {hasValueLabels && <View className="absolute bottom-0 h-px w-full bg-outline" />}
             <BarMarks plot={plot} palette={chart.palette} />
             {hasValueLabels && !plot.isReading && <ValueLabels plot={plot} />}
           </>

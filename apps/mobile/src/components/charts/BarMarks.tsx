@@ -22,7 +22,8 @@ function BarRow({ bars, plot, height, isDownward }: BarRowProps): ReactElement {
   const spacing = plot.columnWidth - barWidth;
   const radius = Math.min(barWidth / 3, MAX_BAR_RADIUS);
   return (
-    <View style={{ height, transform: [{ scaleY: isDownward ? -1 : 1 }] }}>
+    // Layout engines disagree on where the library's initialSpacing puts the bars; a margin is exact.
+    <View style={{ height, marginLeft: spacing / 2, transform: [{ scaleY: isDownward ? -1 : 1 }] }}>
       <GiftedBarChart
         data={bars.map(({ length, color }) => ({ value: length, frontColor: color }))}
         width={plot.width}
@@ -31,7 +32,7 @@ function BarRow({ bars, plot, height, isDownward }: BarRowProps): ReactElement {
         noOfSections={1}
         barWidth={barWidth}
         spacing={spacing}
-        initialSpacing={spacing / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={radius}
         barBorderTopRightRadius={radius}
@@ -75,7 +76,7 @@ export function BarMarks({ plot, palette }: { plot: Plot; palette: TopicPalette 
       )}
       {scale.min < 0 && (
         <BarRow
-          bars={listBars((value) => value < 0)}
+          bars={listBars((value) => value < 0 || scale.max === 0)}
           plot={plot}
           height={downwardHeight}
           isDownward

@@ -6,10 +6,22 @@ import { useIsRightToLeft } from "../../theme/useTheme";
 import { AppText } from "../AppText";
 import type { AxisLabel } from "./chartLayout";
 
-export type Tick = { value: number; text: string };
+type Tick = { value: number; text: string };
 
 export const TICK_GAP = 6;
 const TICK_ROW_HEIGHT = 20;
+
+/** A compact chart labels only its outer ticks, and keeps the line at zero between them. */
+export function listTicks(
+  scale: AxisScale,
+  isCompact: boolean,
+  formatTick: (value: number) => string,
+): Tick[] {
+  return scale.ticks.flatMap((value) => {
+    const isLabelled = !isCompact || value === scale.min || value === scale.max;
+    return isLabelled || value === 0 ? [{ value, text: isLabelled ? formatTick(value) : "" }] : [];
+  });
+}
 
 type ValueAxisProps = { ticks: Tick[]; scale: AxisScale; height: number; labelWidth: number };
 

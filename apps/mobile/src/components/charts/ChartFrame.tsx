@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { useIsRightToLeft } from "../../theme/useTheme";
-import { PointAxis, TICK_GAP, ValueAxis } from "./ChartAxes";
+import { listTicks, PointAxis, TICK_GAP, ValueAxis } from "./ChartAxes";
 import { ChartReadout } from "./ChartReadout";
 import { ChartTargets } from "./ChartTargets";
 import { estimateTextWidth, layOutAxisLabels } from "./chartLayout";
@@ -26,17 +26,19 @@ type ChartFrameProps = {
  * left to right, as the chart library assumes; right-to-left languages get the columns reversed.
  */
 export function ChartFrame({ chart, width, scale, renderMarks }: ChartFrameProps): ReactElement {
-  const { points, highlightedIndex, labelAnchor = "first", isCompact, onSelect } = chart;
+  const { points, highlightedIndex, labelAnchor = "first", isCompact = false, onSelect } = chart;
   const { summary, formatTick, formatReading, formatSpokenReading } = useChartText(chart);
   const { fontScale } = useWindowDimensions();
   const isRightToLeft = useIsRightToLeft();
-  // The name ends the reading when the chart moves on to other points.
   const [reading, setReading] = useState<{ index: number; name?: string } | null>(null);
-  const readIndex = reading && points[reading.index]?.name === reading.name ? reading.index : null;
+  // A reading ends when its column shows another point, or when the selection moves elsewhere.
+  const isReadingCurrent =
+    reading !== null &&
+    points[reading.index]?.name === reading.name &&
+    (!onSelect || reading.index === highlightedIndex);
+  const readIndex = isReadingCurrent ? reading.index : null;
 
-  const ticks = scale.ticks
-    .filter((value) => !isCompact || value === scale.min || value === scale.max)
-    .map((value) => ({ value, text: formatTick(value) }));
+  const ticks = listTicks(scale, isCompact, formatTick);
   const tickTexts = ticks.map((tick) => tick.text);
   const tickWidth = ticks.length === 0 ? 0 : estimateTextWidth(tickTexts, fontScale) + TICK_GAP;
   const plotWidth = width - tickWidth;

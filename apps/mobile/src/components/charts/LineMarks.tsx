@@ -6,8 +6,9 @@ import { LineChart as GiftedLineChart } from "react-native-gifted-charts";
 import type { TopicPalette } from "../../theme/topicColors";
 import type { Plot } from "./chartTypes";
 
-/** Room above the highest tick, without which the library cuts the top of the line off. */
+/** Room beyond the outer ticks, without which the library cuts the line off there. */
 const TOP_MARGIN = 10;
+const BOTTOM_MARGIN = 4;
 const DOT_RADIUS = 2.5;
 const GAP_DASHES = [2, 5];
 
@@ -25,7 +26,7 @@ export function LineMarks({
   if (!firstVertex) return null;
 
   const data = vertices.map(({ value, column }, index) => ({
-    value: getAxisRatio(scale, value) * height,
+    value: getAxisRatio(scale, value) * height + BOTTOM_MARGIN,
     // The last spacing reaches the edge of the plot, which makes the drawing exactly as wide.
     spacing: ((vertices[index + 1]?.column ?? values.length - 0.5) - column) * columnWidth,
   }));
@@ -42,17 +43,19 @@ export function LineMarks({
         data={data}
         lineSegments={gapSegments}
         width={width}
-        height={height}
-        maxValue={height}
+        height={height + BOTTOM_MARGIN}
+        maxValue={height + BOTTOM_MARGIN}
         noOfSections={1}
         initialSpacing={(firstVertex.column + 0.5) * columnWidth}
+        spacing={columnWidth}
         endSpacing={0}
         color={palette.solid}
         thickness={2.5}
         strokeLinecap="round"
         dataPointsColor={palette.solid}
         dataPointsRadius={DOT_RADIUS}
-        areaChart
+        // With lineSegments, the library writes its segment markers into the path of the area.
+        areaChart={gapSegments.length === 0}
         startFillColor={palette.solid}
         endFillColor={palette.solid}
         startOpacity={0.22}

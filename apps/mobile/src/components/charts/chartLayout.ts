@@ -12,7 +12,7 @@ export function estimateTextWidth(texts: string[], fontScale: number): number {
   const { fontSize, maxScale } = TEXT_VARIANTS.axis;
   const getEmWidth = (character: string): number => {
     if (/[\s.,:]/.test(character)) return 0.3;
-    return character.charCodeAt(0) >= FIRST_FULL_WIDTH_CODE_POINT ? 1 : 0.64;
+    return character.charCodeAt(0) >= FIRST_FULL_WIDTH_CODE_POINT ? 1 : 0.66;
   };
   const emWidths = texts.map((text) =>
     [...text].reduce((total, character) => total + getEmWidth(character), 0),

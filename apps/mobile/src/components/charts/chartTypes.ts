@@ -28,6 +28,7 @@ export type ChartProps = {
   labelAnchor?: "first" | "last";
   /** A low chart with only its two outer ticks. */
   isCompact?: boolean;
+  /** Makes tapping select a point. Pass the selected one back as `highlightedIndex`. */
   onSelect?(index: number): void;
 };
 

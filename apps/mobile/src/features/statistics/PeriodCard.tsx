@@ -51,7 +51,7 @@ export function PeriodCard({ topic, metric, period, onMove }: PeriodCardProps): 
   }));
   const highlightedIndex = isLevelMetric(topic, metric)
     ? points.map((point) => point.value !== null).lastIndexOf(true)
-    : buckets.findIndex((bucket) => containsTime(bucket, now));
+    : buckets.findIndex((bucket) => containsTime(bucket, now) && bucket.recordCount > 0);
 
   return (
     <Card className="px-4 pt-1 pb-3">
