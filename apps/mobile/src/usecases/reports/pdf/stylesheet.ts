@@ -75,22 +75,21 @@ h1 { line-height: 42px; white-space: nowrap; }
 .chart text { fill: ${textSecondary}; }
 
 table { width: 100%; table-layout: fixed; border-spacing: 0; }
-th, td { padding: 0 ${layout.CELL_PADDING}px; text-align: ${start}; white-space: nowrap; }
-th { height: ${layout.TABLE_HEADER_HEIGHT}px; background: ${surfaceMuted}; }
+th, td { padding: 0 ${layout.CELL_PADDING}px; text-align: ${start}; overflow-wrap: break-word; }
+th { height: ${layout.TABLE_HEADER_HEIGHT}px; white-space: nowrap; background: ${surfaceMuted}; }
 th:first-child { border-top-${start}-radius: 6px; border-bottom-${start}-radius: 6px; }
 th:last-child { border-top-${end}-radius: 6px; border-bottom-${end}-radius: 6px; }
 td { padding-top: 2px; padding-bottom: ${layout.ROW_SPACING - 3}px; border-top: 1px solid ${outline}; vertical-align: top; }
 tr { break-inside: avoid; page-break-inside: avoid; }
 tr:first-child td { border-color: transparent; }
 .numeric { text-align: ${end}; }
-.value { white-space: normal; overflow-wrap: break-word; }
 .note { padding-${start}: ${layout.NOTE_INDENT}px; white-space: pre-line; }
 .tableCaption { height: ${layout.CHART_HEADING_HEIGHT}px; padding-top: 10px; text-align: ${start}; font-size: 12.5px; white-space: nowrap; }
 .sameDay:not(:first-child) td { border-color: ${blendColors(border, surface, 0.6)}; }
 .sameDay:not(:first-child) .date { visibility: hidden; }
 .trends th:last-child, .trends td:last-child { padding: 0; }
-.trends td { vertical-align: middle; white-space: normal; }
-.summary th { height: ${layout.SUMMARY_HEADER_HEIGHT}px; line-height: 13px; white-space: normal; overflow-wrap: break-word; }
-.summary td { padding-top: ${(layout.SUMMARY_ROW_SPACING - 1) / 2}px; padding-bottom: ${(layout.SUMMARY_ROW_SPACING - 1) / 2}px; white-space: normal; overflow-wrap: break-word; }
+.trends td { vertical-align: middle; }
+.summary th { height: ${layout.SUMMARY_HEADER_HEIGHT}px; line-height: 13px; white-space: normal; }
+.summary td { padding-top: ${(layout.SUMMARY_ROW_SPACING - 1) / 2}px; padding-bottom: ${(layout.SUMMARY_ROW_SPACING - 1) / 2}px; }
 `;
 }

@@ -22,20 +22,19 @@ const DEFAULT_CHARACTER_WIDTH = 1.4;
 
 const widthsByCharacter = new Map<string, number>();
 
-function getCharacterWidth(character: string): number {
-  let width = widthsByCharacter.get(character);
-  if (width === undefined) {
-    const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
-    width = match?.[1] ?? DEFAULT_CHARACTER_WIDTH;
-    widthsByCharacter.set(character, width);
-  }
+function cacheCharacterWidth(character: string): number {
+  const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
+  const width = match?.[1] ?? DEFAULT_CHARACTER_WIDTH;
+  widthsByCharacter.set(character, width);
   return width;
 }
 
 /** The width of `text` on one line, in the unit of `fontSize`. */
 export function estimateTextWidth(text: string, fontSize: number): number {
   let width = 0;
-  for (const character of text) width += getCharacterWidth(character);
+  for (const character of text) {
+    width += widthsByCharacter.get(character) ?? cacheCharacterWidth(character);
+  }
   return width * fontSize;
 }
 
