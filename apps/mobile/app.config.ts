@@ -1,6 +1,15 @@
+// Lets this file import other TypeScript modules.
+import "tsx/cjs";
+
+import { LANGUAGES } from "@meantime/domain";
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
+import { toAndroidLanguageTag } from "./plugins/androidLocales";
+import { BLOCKED_PERMISSIONS } from "./plugins/blockedPermissions";
+import { validateReleaseEnvironment } from "./plugins/releaseEnvironment";
+
+validateReleaseEnvironment(process.argv, process.env);
 
 const APPLICATION_ID = "app.meantime.mobile";
 const ICON_BACKGROUND = "#1c1917";
@@ -30,15 +39,18 @@ const config: ExpoConfig = {
     },
     // Without it, reminders can be an hour late.
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
-    blockedPermissions: [
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-    ],
+    blockedPermissions: BLOCKED_PERMISSIONS,
   },
   plugins: [
+    // Must precede expo-notifications: the plugin listed first edits a file last.
+    "./plugins/withoutPushEntitlement.ts",
+    "./plugins/withWidgets.ts",
     "expo-background-task",
-    "expo-localization",
+    [
+      "expo-localization",
+      // No supportsRTL: on iOS it would reset the direction of the app's language at each start.
+      { supportedLocales: { ios: LANGUAGES, android: LANGUAGES.map(toAndroidLanguageTag) } },
+    ],
     ["expo-navigation-bar", { enforceContrast: false }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#b45309" }],
     [
