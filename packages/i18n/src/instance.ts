@@ -8,7 +8,7 @@ import { getNumberLocale } from "./languages";
 import { LOCALE_LOADERS } from "./localeLoaders";
 import * as englishModule from "./locales/en";
 
-const { dayjsLocale: englishDayjsLocale, ...englishNamespaces } = englishModule;
+const { dayjsLocale: _, ...englishNamespaces } = englishModule;
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -37,9 +37,7 @@ i18n.services.formatter?.addCached("number", (language = "en") => {
 
 /** Adds the translations of `language` to `i18n` and returns its dayjs locale. */
 export async function loadLocale(language: Language): Promise<ILocale> {
-  const { dayjsLocale, ...namespaces } = (await LOCALE_LOADERS[language]?.()) ?? {
-    dayjsLocale: englishDayjsLocale,
-  };
+  const { dayjsLocale, ...namespaces } = await LOCALE_LOADERS[language]();
   for (const [namespace, translations] of Object.entries(namespaces)) {
     if (!i18n.hasResourceBundle(language, namespace)) {
       i18n.addResourceBundle(language, namespace, translations);

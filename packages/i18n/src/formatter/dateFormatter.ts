@@ -45,7 +45,7 @@ function getDatePatterns(settings: Settings, t: TFunction): Record<DateStyle, st
     weekdayMonthDay: t(`datePatterns.${order}.weekdayMonthDay`),
     longDay: t(`datePatterns.${order}.longDay`),
     monthYear: t("datePatterns.monthYear"),
-    month: "MMM",
+    month: t("datePatterns.month"),
     year: t("datePatterns.year"),
     weekday: "dddd",
     weekdayShort: "ddd",

@@ -1,4 +1,4 @@
-import { type DurationParts, splitDuration } from "@meantime/domain";
+import { type DurationParts, type Language, splitDuration } from "@meantime/domain";
 import type { TFunction } from "i18next";
 
 import { memoize } from "./memoize";
@@ -12,16 +12,19 @@ export type DurationFormatter = {
 
 type PartFormatters = Record<keyof DurationParts, (value: number) => string>;
 
-function joinDurationParts(durationMs: number, formatters: PartFormatters): string {
+const LANGUAGES_WITHOUT_SPACES: Language[] = ["ja", "zh-Hans", "zh-Hant"];
+
+function formatParts(durationMs: number, formatters: PartFormatters): string[] {
   const { days, hours, minutes } = splitDuration(durationMs);
   const parts: string[] = [];
   if (days > 0) parts.push(formatters.days(days));
   if (hours > 0) parts.push(formatters.hours(hours));
   if (minutes > 0 || parts.length === 0) parts.push(formatters.minutes(minutes));
-  return parts.join(" ");
+  return parts;
 }
 
-export function createDurationFormatter(t: TFunction): DurationFormatter {
+export function createDurationFormatter(language: Language, t: TFunction): DurationFormatter {
+  const separator = LANGUAGES_WITHOUT_SPACES.includes(language) ? "" : " ";
   const shortFormatters: PartFormatters = {
     days: memoize((value) => t("duration.days", { value })),
     hours: memoize((value) => t("duration.hours", { value })),
@@ -33,7 +36,7 @@ export function createDurationFormatter(t: TFunction): DurationFormatter {
     minutes: memoize((count) => t("duration.spokenMinutes", { count })),
   };
   return {
-    formatDuration: (durationMs) => joinDurationParts(durationMs, shortFormatters),
-    formatSpokenDuration: (durationMs) => joinDurationParts(durationMs, spokenFormatters),
+    formatDuration: (durationMs) => formatParts(durationMs, shortFormatters).join(separator),
+    formatSpokenDuration: (durationMs) => formatParts(durationMs, spokenFormatters).join(separator),
   };
 }

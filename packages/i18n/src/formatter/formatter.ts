@@ -14,7 +14,7 @@ export async function loadFormatter(settings: Settings): Promise<Formatter> {
   const t = i18n.getFixedT(settings.language);
   return {
     ...createDateFormatter(settings, t, dayjsLocale),
-    ...createDurationFormatter(t),
+    ...createDurationFormatter(settings.language, t),
     ...createNumberFormatter(settings.language, t),
   };
 }
