@@ -27,12 +27,13 @@ export function PeriodSection({ form }: { form: ReportForm }): ReactElement {
         className="flex-row flex-wrap gap-x-2 pb-2"
       >
         {PERIOD_PRESETS.map((preset) => (
-          <Chip
-            key={preset}
-            label={t(`form.presets.${preset}`)}
-            isSelected={preset === form.preset}
-            onPress={() => form.setPeriod(preset)}
-          />
+          <View key={preset} className="min-w-[48%] max-w-full grow">
+            <Chip
+              label={t(`form.presets.${preset}`)}
+              isSelected={preset === form.preset}
+              onPress={() => form.setPeriod(preset)}
+            />
+          </View>
         ))}
       </View>
       <RowGroup>
