@@ -30,8 +30,8 @@ defineScene("widgets: long text", async ({ page, openPreview, addData, captureSc
   await captureScreen("widgets-no-logs");
   await addData({
     records: [
-      buildRecord("2027-01-11 08:00", { topicId: "long", value: 1234567890 }),
-      buildRecord("2027-01-12 08:00", { topicId: "long", value: -345678901 }),
+      buildRecord("2027-01-11 08:00", { id: "positive", topicId: "long", value: 1234567890 }),
+      buildRecord("2027-01-12 08:00", { id: "negative", topicId: "long", value: -345678901 }),
     ],
   });
   await captureScreen("widgets-long-text");
