@@ -21,15 +21,14 @@ export function CategoryDetailScreen({
 }: ScreenProps<"CategoryDetail">): ReactElement {
   const { t } = useTranslation("categories");
   const { categoryId } = route.params;
-  const query = useCategoriesAndTopics();
+  const query = useCategoriesAndTopics(categoryId);
   const [isChoosingTopics, setIsChoosingTopics] = useState(false);
   const category = query.data?.categories.find(({ id }) => id === categoryId);
   const categoryTopics =
     query.data?.topics.filter((topic) => topic.categoryId === categoryId) ?? [];
 
-  function renderContent({ topics }: CategoriesAndTopics): ReactElement | null {
-    // A category that was created a moment ago arrives with the running refetch.
-    if (!category) return query.isFetching ? null : <MissingItemRedirect message={t("missing")} />;
+  function renderContent({ topics }: CategoriesAndTopics): ReactElement {
+    if (!category) return <MissingItemRedirect message={t("missing")} />;
     if (categoryTopics.length > 0) return <CategoryTimeline topics={categoryTopics} />;
     return (
       <EmptyState icon={Layers} title={t("noTopicsTitle")} message={t("noTopicsMessage")}>

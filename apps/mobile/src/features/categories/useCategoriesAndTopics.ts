@@ -7,8 +7,12 @@ import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 
 export type CategoriesAndTopics = { categories: Category[]; topics: Topic[] };
 
-export function useCategoriesAndTopics(): UseQueryResult<CategoriesAndTopics> {
-  return useDatabaseQuery(["categoriesAndTopics"], async (executor) => ({
+/**
+ * `categoryId` gives a category's screen a query of its own. The list's cached result can predate a
+ * category that was created a moment ago.
+ */
+export function useCategoriesAndTopics(categoryId?: string): UseQueryResult<CategoriesAndTopics> {
+  return useDatabaseQuery(["categoriesAndTopics", categoryId], async (executor) => ({
     categories: await listCategories(executor),
     topics: await listTopics(executor),
   }));
