@@ -66,11 +66,13 @@ defineScene("first category", async (scene) => {
   await findControl(t("categories:create")).click();
   await page.getByLabel(t("categories:name")).fill("Everything about my wellbeing");
   await findControl(t("actions.save")).click();
+  await findControl(t("categories:chooseTopics")).waitFor();
   await captureScreen("category-empty");
   await findControl(t("categories:chooseTopics")).click();
   await page.getByRole("switch").first().click();
   await page.getByRole("switch").last().click();
   await findControl(t("actions.done")).click();
+  await page.getByText(t("statistics:chart.noData")).first().waitFor();
   await captureScreen("category-no-logs");
   await addData({
     records: [

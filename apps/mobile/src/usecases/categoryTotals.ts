@@ -10,7 +10,7 @@ import type { SqlExecutor } from "../db/database";
 import { aggregateBuckets } from "../repositories/bucketRepository";
 
 /** The day's sum; its difference for a cumulative topic; its record count for a note-only one. */
-export type DailyTotal = { dayStart: number; total: number | null };
+type DailyTotal = { dayStart: number; total: number | null };
 
 export type TopicDailyTotals = { topic: Topic; days: DailyTotal[] };
 

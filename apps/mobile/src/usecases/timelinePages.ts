@@ -9,7 +9,7 @@ import {
   type TimelineCursor,
 } from "../repositories/timelineRepository";
 
-export const TIMELINE_PAGE_SIZE = 50;
+const TIMELINE_PAGE_SIZE = 50;
 const HALF_PAGE_SIZE = TIMELINE_PAGE_SIZE / 2;
 
 /** A cursor, a key to centre the page on, or null for the newest records. */
