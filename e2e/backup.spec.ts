@@ -6,7 +6,12 @@ import {
   createThrowawayDatabase,
   type ThrowawayDatabase,
 } from "@meantime/backend/dev/localDatabases";
-import { expect, test } from "@playwright/test";
+import { expect as baseExpect, test } from "@playwright/test";
+
+// Each journey starts two installs and transfers thousands of records.
+test.slow();
+test.use({ actionTimeout: 60_000 });
+const expect = baseExpect.configure({ timeout: 60_000 });
 
 const CODE_PATTERN = /^(\w{4}-){3}\w{4}$/;
 

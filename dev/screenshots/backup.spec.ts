@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { defineScene } from "./scenes";
 
@@ -30,6 +30,7 @@ defineScene("cloud backup", async ({ page, t, openPreview, findControl, captureS
   await cloudSwitch.waitFor();
   await captureScreen("backup-off");
   await cloudSwitch.click();
+  await page.getByText(t("backup:cloud.lastBackup", { time: "" })).waitFor();
   await captureScreen("backup");
   await cloudSwitch.click();
   await captureScreen("backup-switch-off");
@@ -47,14 +48,19 @@ defineScene("failed cloud backup", async ({ page, t, openPreview, findControl, c
   await openPreview("/backup");
   await setUploadOutcome(page, "unreachable");
   await findControl(t("backup:cloud.title"), "switch").click();
+  await page.getByText(t("backup:cloud.status.pending")).waitFor();
   await captureScreen("backup-pending");
-  while (!(await findControl(t("actions.retry")).isVisible())) await returnToForeground(page);
+  await expect(async () => {
+    await returnToForeground(page);
+    await findControl(t("actions.retry")).waitFor({ timeout: 2000 });
+  }).toPass();
   await captureScreen("backup-failed");
   await findControl(t("actions.back")).click();
   await captureScreen("home-backup-failed");
 
   await setUploadOutcome(page, "conflict");
   await findControl(t("actions.retry")).click();
+  await findControl(t("backup:banner.review")).waitFor();
   await captureScreen("home-backup-conflict");
   await findControl(t("backup:banner.review")).click();
   await captureScreen("backup-conflict");
@@ -70,8 +76,10 @@ defineScene("restore", async ({ page, t, openPreview, findControl, captureScreen
   await chooseFile(page, openPicker, Buffer.from(JSON.stringify(backup)));
   await captureScreen("restore-confirm");
   await findControl(t("backup:restore.confirm")).click();
+  await page.getByText(t("backup:restore.done")).waitFor();
   await captureScreen("restore-done");
   await findControl(t("backup:undo.title")).click();
+  await page.getByText(t("backup:undo.confirmTitle")).waitFor();
   await captureScreen("restore-undo");
 
   // An unanswered transaction holds the progress dialog open.

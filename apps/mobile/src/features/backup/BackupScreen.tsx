@@ -28,16 +28,15 @@ export function BackupScreen(): ReactElement {
   const now = useNow();
   const flow = useRestoreFlow();
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
-  const overviewQuery = useDatabaseQuery(["backupOverview"], async (executor) => ({
-    cloudState: await readCloudState(executor),
-    counts: await countData(executor),
-    restorePoint: await findLatestRestorePoint(executor),
-  }));
+  // Queued together, so that the switch does not wait for the upload that it starts.
+  const overviewQuery = useDatabaseQuery(["backupOverview"], (executor) =>
+    Promise.all([readCloudState(executor), countData(executor), findLatestRestorePoint(executor)]),
+  );
 
   return (
     <Screen header={<ScreenHeader title={t("settings:backup")} />}>
       <QueryView query={overviewQuery}>
-        {({ cloudState, counts, restorePoint }) => (
+        {([cloudState, counts, restorePoint]) => (
           <>
             <ScreenScrollView>
               <CloudBackupCard state={cloudState} onRestore={flow.startCloudRestore} />

@@ -2,7 +2,7 @@ import { hasUploadFailed } from "@meantime/domain";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { readCloudState } from "../../repositories/cloudBackupRepository";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
@@ -15,9 +15,10 @@ export function CloudBackupBanner(): ReactElement | null {
   if (!state || !hasUploadFailed(state)) return null;
 
   const reviewAction = { label: t("banner.review"), onPress: () => navigation.navigate("Backup") };
+  // At large text sizes the banner would otherwise fill Home.
   return (
-    <View className="px-4 pb-2">
+    <ScrollView className="max-h-[45%] grow-0" contentContainerClassName="px-4 py-2">
       <UploadFailureBanner uploadError={state.uploadError} conflictActions={[reviewAction]} />
-    </View>
+    </ScrollView>
   );
 }

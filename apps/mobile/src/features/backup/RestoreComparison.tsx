@@ -19,7 +19,7 @@ function DataSummary({
 }: DataSummaryProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible className={`min-w-[47%] grow rounded-control border p-3 ${className}`}>
+    <View accessible className={`min-w-[47%] shrink grow rounded-control border p-3 ${className}`}>
       <AppText variant="caption" tone="secondary">
         {label}
       </AppText>
