@@ -3,12 +3,15 @@ import { createChromiumPdfPrinter } from "@meantime/dev/chromiumPdfPrinter";
 import { createDemoDataset } from "@meantime/dev/datasets/demoDataset";
 import { createExtremeReportDataset } from "@meantime/dev/datasets/extremeReportDataset";
 import { createNodeServices } from "@meantime/dev/nodeServices";
+import { requireLocales } from "@meantime/dev/requireLocales";
 import { createReport } from "@meantime/mobile/src/usecases/reports/pdf/createReport";
 import { CONTENT_HEIGHT } from "@meantime/mobile/src/usecases/reports/pdf/layout";
 import { getPresetPeriod } from "@meantime/mobile/src/usecases/reports/reportRequest";
 import { expect, test } from "@playwright/test";
 
 const NOW = "2027-01-14 15:20";
+
+test.beforeAll(requireLocales);
 
 /** Leaves the report's document in `page`, and returns the PDF as Latin-1 text. */
 async function printReport(page, createDataset, languageTag = "en-GB") {

@@ -95,7 +95,8 @@ function layOutPages(report: Report, context: ExportContext): Block[][] {
  */
 export function renderReportHtml(report: Report, context: ExportContext): string {
   const { t, settings } = context;
-  const title = joinFacts([t("common:appName"), formatPeriod(report.period, context)]);
+  // In right-to-left text, a number that followed the Latin name would be displayed as part of it.
+  const title = joinFacts([formatPeriod(report.period, context), t("common:appName")]);
   const pages = layOutPages(report, context);
   const pagesHtml = pages.map((blocks, index) => {
     const pageNumber = t("pdf.pageNumber", { page: index + 1, pageCount: pages.length });

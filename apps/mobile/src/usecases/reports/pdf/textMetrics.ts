@@ -3,6 +3,8 @@
 
 /** Widths in em. The first matching pattern applies. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
+  // Direction marks and isolates.
+  [/[\u200e\u200f\u2066-\u2069]/, 0],
   [/[ !'.,:;ijl|]/, 0.32],
   [/[-()/frt]/, 0.46],
   [/[mwMW@%&æœÆŒжмфшщыюЖМФШЩЫЮ]/, 1.04],
