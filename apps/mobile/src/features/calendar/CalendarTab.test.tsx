@@ -1,6 +1,7 @@
 import { buildRecord, buildTopic } from "@meantime/dev/builders";
 import { pressControl, renderApp } from "@meantime/dev/testing/renderApp";
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 async function openCalendar() {
   await renderApp({
@@ -12,7 +13,8 @@ async function openCalendar() {
     ],
     url: "meantime://topics/water",
   });
-  await pressControl("Calendar");
+  // The tab bar gives its items the role "button" on iOS.
+  await pressControl("Calendar", Platform.OS === "ios" ? "button" : "tab");
 }
 
 it("lists only the records of the pressed day", async () => {
