@@ -5,6 +5,7 @@ import { i18n, loadLocale } from "@meantime/i18n";
 import { type Locator, type Page, test } from "@playwright/test";
 
 import type { Dataset } from "../builders";
+import { requireLocales } from "../requireLocales";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const ANIMATION_DURATION_MS = 700;
@@ -33,6 +34,7 @@ type Scene = {
 export function defineScene(title: string, runScene: (scene: Scene) => Promise<void>): void {
   test(title, async ({ page }) => {
     test.slow();
+    requireLocales();
     await loadLocale(LANGUAGE);
     await page.setViewportSize({ width: WIDTH, height: WIDTH < 360 ? 640 : 844 });
     const session = await page.context().newCDPSession(page);

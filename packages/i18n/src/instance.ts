@@ -4,6 +4,7 @@ import "intl-pluralrules";
 import type { Language } from "@meantime/domain";
 import { createInstance } from "i18next";
 
+import { memoize } from "./formatter/memoize";
 import { getNumberLocale } from "./languages";
 import { LOCALE_LOADERS } from "./localeLoaders";
 import * as englishModule from "./locales/en";
@@ -30,10 +31,12 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-i18n.services.formatter?.addCached("number", (language = "en") => {
-  const numberFormat = new Intl.NumberFormat(getNumberLocale(language));
-  return (value) => numberFormat.format(value);
-});
+const getNumberFormat = memoize(
+  (language: string) => new Intl.NumberFormat(getNumberLocale(language)),
+);
+i18n.services.formatter?.add("number", (value, language = "en") =>
+  getNumberFormat(language).format(value),
+);
 
 /** Adds the translations of `language` to `i18n` and returns its dayjs locale. */
 export async function loadLocale(language: Language): Promise<ILocale> {

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
+import { useIsCompact } from "../useIsCompact";
 
 export type RowLabelProps = { label: string; hint?: string; icon?: LucideIcon };
 
@@ -11,9 +12,10 @@ export const ROW_CLASSES = "min-h-14 flex-row items-center gap-3 py-2.5";
 
 /** The leading part of a row, which takes the remaining width. */
 export function RowLabel({ label, hint, icon }: RowLabelProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <View className="shrink grow flex-row items-center gap-3">
-      {icon && (
+      {icon && !isCompact && (
         <View className="size-9 items-center justify-center rounded-full bg-surfaceMuted">
           <Icon icon={icon} size={18} />
         </View>

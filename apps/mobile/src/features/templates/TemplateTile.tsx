@@ -1,21 +1,18 @@
 import { hasValueField, type TopicDraft } from "@meantime/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { TopicIcon } from "../../components/TopicIcon";
 import { Touchable } from "../../components/Touchable";
-
-/** Below this window width per unit of text scale, three columns would break words. */
-const MIN_GRID_WIDTH = 340;
+import { useIsCompact } from "../../components/useIsCompact";
 
 type TemplateTileProps = { draft: TopicDraft; onPress(): void };
 
 export function TemplateTile({ draft, onPress }: TemplateTileProps): ReactElement {
   const { t } = useTranslation("templates");
-  const { width, fontScale } = useWindowDimensions();
-  const isGrid = width / fontScale >= MIN_GRID_WIDTH;
+  const isGrid = !useIsCompact();
   const align = isGrid ? "center" : "start";
   const caption = hasValueField(draft) ? draft.unit : t("noteOnly");
   return (

@@ -6,7 +6,7 @@ import { DAY_MS } from "@meantime/domain";
 import { beforeEach, describe, expect, it, vi } from "vitest";
 
 import { readCloudState } from "../../repositories/cloudBackupRepository";
-import { deleteTopic } from "../topics";
+import { deleteTopic, saveTopic } from "../topics";
 import { prepareCloudRestore } from "./cloudRestore";
 import {
   deleteCloudBackup,
@@ -165,6 +165,17 @@ describe("daily uploads", () => {
     await expect(deleteCloudBackup(phone, state)).rejects.toMatchObject({ code: "unreachable" });
     expect(await getState()).toEqual({ ...state, isEnabled: false });
   });
+});
+
+it("restores the phone's own backup although its daily upload ran during the confirmation", async () => {
+  await enableCloudBackup(phone);
+  await saveTopic(phone, "water", buildTopic({ name: "Mistake" }));
+  const restore = await prepareCloudRestore(phone, (await getState()).code);
+  await runNextDay();
+
+  await restore.commit();
+
+  expect((await readAllData(phone)).topics).toEqual(restore.backup.topics);
 });
 
 describe("restoring on a second phone", () => {

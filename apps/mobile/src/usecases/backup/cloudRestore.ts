@@ -1,10 +1,26 @@
 import { applyUploadSuccess, createCloudBackupState } from "@meantime/domain";
 
 import type { AppServices } from "../../platform/appServices";
+import { readCloudState } from "../../repositories/cloudBackupRepository";
 import type { ProgressListener } from "../progress";
 import { readBackupJson } from "./readBackup";
 import { createRequestError } from "./requestError";
 import { type PreparedRestore, restoreBackup } from "./restoreBackup";
+
+async function downloadBackup(
+  { backupClient }: AppServices,
+  code: string,
+): Promise<{ backupJson: string; revision: string }> {
+  const download = await backupClient.downloadBackup(code);
+  if (download.kind !== "ok") throw createRequestError(download.kind);
+  return download;
+}
+
+/** When this phone last uploaded under `code`; null if it never has. */
+async function getOwnUploadTime({ database }: AppServices, code: string): Promise<number | null> {
+  const state = await readCloudState(database);
+  return state?.code === code ? state.lastBackupAt : null;
+}
 
 /** `commit` also takes the backup over. Both steps can reject with a BackupError. */
 export async function prepareCloudRestore(
@@ -12,12 +28,14 @@ export async function prepareCloudRestore(
   code: string,
   onProgress?: ProgressListener,
 ): Promise<PreparedRestore> {
-  const download = await services.backupClient.downloadBackup(code);
-  if (download.kind !== "ok") throw createRequestError(download.kind);
-  const { revision } = download;
+  const initialUploadTime = await getOwnUploadTime(services, code);
+  const download = await downloadBackup(services, code);
   const backup = await readBackupJson(download.backupJson, onProgress);
 
   async function commit(onCommitProgress?: ProgressListener): Promise<void> {
+    // This phone's daily upload may have run since the download, which must not block the restore.
+    const hasUploaded = (await getOwnUploadTime(services, code)) !== initialUploadTime;
+    const { revision } = hasUploaded ? await downloadBackup(services, code) : download;
     const ownerToken = services.device.createId();
     const claim = await services.backupClient.claimBackup({ code, ownerToken, revision });
     if (claim.kind !== "ok") throw createRequestError(claim.kind);
