@@ -2,6 +2,7 @@ import type { Device, DeviceLocale } from "@meantime/mobile/src/platform/device"
 
 export type FakeDevice = Device & {
   locale: DeviceLocale;
+  launchUrl: string | null;
   hapticCount: number;
   copiedTexts: string[];
   sharedTexts: string[];
@@ -18,12 +19,14 @@ export function createFakeDevice(): FakeDevice {
       usesUsMeasurements: false,
       currencySymbol: "£",
     },
+    launchUrl: null,
     hapticCount: 0,
     copiedTexts: [],
     sharedTexts: [],
     isRightToLeft: false,
     appVersion: "1.0.0",
     getLocale: () => device.locale,
+    getLaunchUrl: async () => device.launchUrl,
     createId: () => crypto.randomUUID(),
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     async playHaptic() {

@@ -30,23 +30,18 @@ export type NodeServices = AppServices & {
 type NodeServicesOptions = Dataset & {
   /** A local time, such as "2027-01-14 08:00". */
   now?: string;
-  /** The default is a database in memory. */
-  databasePath?: string;
 };
 
 /** Real SQLite, with fakes for everything else: for tests, benchmarks and scripts. */
 export async function createNodeServices({
   now = DEFAULT_TIME,
-  databasePath,
   ...dataset
 }: NodeServicesOptions = {}): Promise<NodeServices> {
   const clock = createFakeClock(parseLocalTime(now));
   const sqlFaults: SqlFaults = { fault: null };
   const storedItems = new Map<string, string>();
   const loggedErrors: NodeServices["loggedErrors"] = [];
-  const database = createDatabase(async () =>
-    injectSqlFaults(openNodeSqlite(databasePath), sqlFaults),
-  );
+  const database = createDatabase(async () => injectSqlFaults(openNodeSqlite(), sqlFaults));
   await seedDatabase(database, dataset);
 
   return {

@@ -1,4 +1,5 @@
 import { TEXT_VARIANTS } from "@meantime/mobile/src/theme/typography";
+import { Dimensions } from "react-native";
 
 /** Makes the browser do what React Native does on a phone. `fontScale` is the system text size. */
 export function installPhoneStyles(fontScale: number): void {
@@ -9,6 +10,8 @@ export function installPhoneStyles(fontScale: number): void {
       body .leading-${variant} { line-height: ${lineHeight * scale}px }`;
     },
   );
+  const getDimensions = Dimensions.get;
+  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
   const style = document.createElement("style");
   style.textContent = `
     ${textSizeRules.join("\n")}

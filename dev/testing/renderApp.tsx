@@ -1,6 +1,6 @@
 import { App } from "@meantime/mobile/src/app/App";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState, Linking } from "react-native";
+import { AppState } from "react-native";
 
 import { createNodeServices } from "../nodeServices";
 
@@ -11,7 +11,7 @@ export async function waitForIdle() {
 
 /** Starts the whole app on `services`, optionally from the link `url`. */
 export async function launchApp(services, url = null) {
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+  services.device.launchUrl = url;
   jest.mocked(AppState.addEventListener).mockClear();
   render(<App services={services} />);
   await waitForIdle();

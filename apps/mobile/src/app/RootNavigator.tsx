@@ -15,6 +15,7 @@ import { SettingsScreen } from "../features/settings/SettingsScreen";
 import { TemplatePickerScreen } from "../features/templates/TemplatePickerScreen";
 import { TopicDetailScreen } from "../features/topicDetail/TopicDetailScreen";
 import { TopicEditorScreen } from "../features/topicEditor/TopicEditorScreen";
+import { useServices } from "../state/servicesContext";
 import { useColors, useIsRightToLeft, useResolvedScheme } from "../theme/useTheme";
 import { LINKING } from "./links";
 import type { RootStackParamList } from "./routes";
@@ -28,9 +29,11 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator(): ReactElement {
+  // React Navigation's own lookup gives up after 150 ms, which a cold start can exceed.
+  const linking = { ...LINKING, getInitialURL: useServices().device.getLaunchUrl };
   return (
     <NavigationContainer
-      linking={LINKING}
+      linking={linking}
       theme={useNavigationTheme()}
       direction={useIsRightToLeft() ? "rtl" : "ltr"}
       documentTitle={{ enabled: false }}

@@ -3,8 +3,8 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 export type RootStackParamList = {
   Home: undefined;
   TemplatePicker: undefined;
-  /** Edits `topicId`, or creates a topic, optionally from `templateKey`. */
-  TopicEditor: { topicId?: string; templateKey?: string };
+  /** Edits `topicId`, or creates a topic, optionally from `templateKey` or in `categoryId`. */
+  TopicEditor: { topicId?: string; templateKey?: string; categoryId?: string };
   ReorderTopics: undefined;
   /** Opens the timeline at `recordId` and highlights it. */
   TopicDetail: { topicId: string; recordId?: string };

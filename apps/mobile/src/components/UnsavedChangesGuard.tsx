@@ -1,8 +1,12 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, type RefObject, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { ConfirmDialog } from "./Dialog";
+
+/** iOS cannot dismiss a route while the dialog above it is still being dismissed. */
+const DIALOG_DISMISSAL_MS = Platform.OS === "ios" ? 500 : 0;
 
 type UnsavedChangesGuardProps = {
   hasChanges: boolean;
@@ -34,7 +38,7 @@ export function UnsavedChangesGuard({
       isDestructive
       onConfirm={() => {
         setPendingAction(null);
-        navigation.dispatch(pendingAction);
+        setTimeout(() => navigation.dispatch(pendingAction), DIALOG_DISMISSAL_MS);
       }}
       onCancel={() => setPendingAction(null)}
     />

@@ -57,6 +57,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE restore_points (
     id INTEGER PRIMARY KEY,
     created_at INTEGER NOT NULL,
+    record_count INTEGER NOT NULL,
     cloud_state TEXT NOT NULL, -- JSON
     backup_json TEXT NOT NULL
   ) STRICT;

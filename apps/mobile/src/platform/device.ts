@@ -12,6 +12,8 @@ export type DeviceLocale = {
 export type Device = {
   appVersion: string;
   getLocale(): DeviceLocale;
+  /** The link that the user opened the app with. */
+  getLaunchUrl(): Promise<string | null>;
   createId(): string;
   /** Cryptographically secure. */
   getRandomBytes(byteCount: number): Uint8Array;

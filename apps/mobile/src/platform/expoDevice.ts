@@ -1,12 +1,27 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { reloadAppAsync } from "expo";
 import { setStringAsync } from "expo-clipboard";
 import Constants from "expo-constants";
 import { getRandomValues, randomUUID } from "expo-crypto";
 import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
 import { getCalendars, getLocales, Weekday } from "expo-localization";
-import { Appearance, AppState, I18nManager, Share } from "react-native";
+import { Appearance, AppState, I18nManager, Linking, Share } from "react-native";
 
 import type { Device, DeviceLocale } from "./device";
+
+const RELOAD_REASON_KEY = "reloadReason";
+
+async function reloadApp(reason: string): Promise<void> {
+  await AsyncStorage.setItem(RELOAD_REASON_KEY, reason);
+  await reloadAppAsync(reason);
+}
+
+/** After a reload, the system reports the link of the original launch again. */
+async function getLaunchUrl(): Promise<string | null> {
+  if ((await AsyncStorage.getItem(RELOAD_REASON_KEY)) === null) return Linking.getInitialURL();
+  await AsyncStorage.removeItem(RELOAD_REASON_KEY);
+  return null;
+}
 
 function getLocale(): DeviceLocale {
   const locales = getLocales();
@@ -23,12 +38,13 @@ function getLocale(): DeviceLocale {
 async function setLayoutDirection(isRightToLeft: boolean): Promise<void> {
   I18nManager.allowRTL(isRightToLeft);
   I18nManager.forceRTL(isRightToLeft);
-  if (I18nManager.isRTL !== isRightToLeft) await reloadAppAsync("Layout direction changed");
+  if (I18nManager.isRTL !== isRightToLeft) await reloadApp("Layout direction changed");
 }
 
 export const expoDevice: Device = {
   appVersion: Constants.expoConfig?.version ?? "",
   getLocale,
+  getLaunchUrl,
   createId: randomUUID,
   getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   playHaptic: () => impactAsync(ImpactFeedbackStyle.Medium),
@@ -47,7 +63,7 @@ export function reloadOnTimeZoneChange(): void {
   const initialTimeZone = getCalendars()[0].timeZone;
   AppState.addEventListener("change", (state) => {
     if (state === "active" && getCalendars()[0].timeZone !== initialTimeZone) {
-      void reloadAppAsync("Time zone changed");
+      void reloadApp("Time zone changed");
     }
   });
 }

@@ -8,12 +8,12 @@ const MAX_RESTORE_POINTS = 3;
 /** What one restore replaced. */
 export type RestorePoint = { backupJson: string; cloudState: CloudBackupState | null };
 
-export type RestorePointSummary = { id: number; createdAt: number };
+export type RestorePointSummary = { id: number; createdAt: number; recordCount: number };
 
 export async function insertRestorePoint(
   executor: SqlExecutor,
   { backupJson, cloudState }: RestorePoint,
-  createdAt: number,
+  { createdAt, recordCount }: Omit<RestorePointSummary, "id">,
 ): Promise<void> {
   await executor.run(
     `DELETE FROM restore_points WHERE id NOT IN (
@@ -21,9 +21,9 @@ export async function insertRestorePoint(
      )`,
   );
   await executor.run(
-    `INSERT INTO restore_points (created_at, cloud_state, backup_json)
-     VALUES ($createdAt, $cloudState, $backupJson)`,
-    { createdAt, cloudState: JSON.stringify(cloudState), backupJson },
+    `INSERT INTO restore_points (created_at, record_count, cloud_state, backup_json)
+     VALUES ($createdAt, $recordCount, $cloudState, $backupJson)`,
+    { createdAt, recordCount, cloudState: JSON.stringify(cloudState), backupJson },
   );
 }
 
@@ -31,7 +31,8 @@ export async function findLatestRestorePoint(
   executor: SqlExecutor,
 ): Promise<RestorePointSummary | null> {
   const [summary] = await executor.query<RestorePointSummary>(
-    "SELECT id, created_at AS createdAt FROM restore_points ORDER BY id DESC LIMIT 1",
+    `SELECT id, created_at AS createdAt, record_count AS recordCount FROM restore_points
+     ORDER BY id DESC LIMIT 1`,
   );
   return summary ?? null;
 }

@@ -37,7 +37,8 @@ export function listTimelineRecords(
        SELECT previous.logged_at FROM records AS previous
        WHERE previous.topic_id = records.topic_id
          AND (previous.logged_at, previous.created_at, previous.id)
-           < (records.logged_at, records.created_at, records.id)
+           -- Without the unary plus, SQLite seeks on logged_at alone and scans equal timestamps.
+           < (+records.logged_at, +records.created_at, +records.id)
        ORDER BY ${NEWEST_FIRST} LIMIT 1
      ) AS previousLoggedAt
      FROM records WHERE rowid IN (

@@ -1,7 +1,7 @@
-import { type RefObject, useRef, useState } from "react";
+import { type RefObject, useEffect, useRef, useState } from "react";
 
 import { useServices } from "./servicesContext";
-import { getWriteErrorMessage } from "./toastStore";
+import { getWriteErrorMessage, showWriteErrorToast } from "./toastStore";
 
 type FormSubmission = {
   /** Runs `write`, then `onSuccess`. Ignored while a write is running, and after one succeeds. */
@@ -16,9 +16,17 @@ type FormSubmission = {
 /** The write that ends a form. After a failure the form stays open and can be submitted again. */
 export function useFormSubmission(): FormSubmission {
   const { logError } = useServices();
+  const isMountedRef = useRef(false);
   const isRunningRef = useRef(false);
   const isFinishedRef = useRef(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const submitWrite: FormSubmission["submitWrite"] = async (write, onSuccess) => {
     if (isRunningRef.current || isFinishedRef.current) return;
@@ -30,7 +38,8 @@ export function useFormSubmission(): FormSubmission {
       },
       (error) => {
         logError("Form submission failed", error);
-        setErrorMessage(getWriteErrorMessage(error));
+        if (isMountedRef.current) setErrorMessage(getWriteErrorMessage(error));
+        else showWriteErrorToast(error);
       },
     );
     isRunningRef.current = false;

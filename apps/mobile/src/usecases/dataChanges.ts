@@ -12,14 +12,19 @@ async function refetchQueries(): Promise<void> {
   await queryClient.invalidateQueries();
 }
 
+/** Never rejects. */
+export function updateWidgets({ widgetUpdater, logError }: AppServices): Promise<void> {
+  return widgetUpdater.updateWidgets().catch((error) => logError("updateWidgets failed", error));
+}
+
 /** Brings screens, reminders and widgets in line with the database. Never rejects. */
 export async function publishDataChange(services: AppServices): Promise<void> {
-  const { clock, widgetUpdater, logError } = services;
+  const { clock, logError } = services;
   useClockStore.setState({ now: clock.getTime() });
   await Promise.all([
     refetchQueries(),
     reconcileReminders(services).catch((error) => logError("reconcileReminders failed", error)),
-    widgetUpdater.updateWidgets().catch((error) => logError("updateWidgets failed", error)),
+    updateWidgets(services),
   ]);
 }
 

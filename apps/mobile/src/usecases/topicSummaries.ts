@@ -25,7 +25,7 @@ export type TopicSummary = {
 /** `category` is null for uncategorised topics. */
 export type TopicSection = { category: Category | null; summaries: TopicSummary[] };
 
-export async function loadTopicSummaries(
+async function loadTopicSummaries(
   executor: SqlExecutor,
   topics: Topic[],
   now: number,

@@ -12,14 +12,16 @@ import { MonthPager } from "./MonthPager";
 type DayPickerProps = {
   /** Any time in the selected day. */
   value: number;
+  /** Any time in the month to show first; the default is that of `value`. */
+  initialMonth?: number;
   onChange(dayStart: number): void;
 };
 
-export function DayPicker({ value, onChange }: DayPickerProps): ReactElement {
+export function DayPicker({ value, initialMonth = value, onChange }: DayPickerProps): ReactElement {
   const formatter = useFormatter();
   const today = getDayStart(useNow());
   const selectedDay = getDayStart(value);
-  const [month, setMonth] = useState(value);
+  const [month, setMonth] = useState(initialMonth);
 
   function renderDay(day: number): ReactElement {
     const isSelected = day === selectedDay;

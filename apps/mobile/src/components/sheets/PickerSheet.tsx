@@ -3,6 +3,7 @@ import {
   type BottomSheetBackdropProps,
   BottomSheetModal,
 } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useRef } from "react";
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -27,7 +28,10 @@ type PickerSheetProps = Omit<SheetContentProps, "header"> & { title: string; onC
 export function PickerSheet({ title, onClose, ...contentProps }: PickerSheetProps): ReactElement {
   const sheetRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   useBackButton(onClose);
+  // A link or a reminder can open another screen, which the portal would cover.
+  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
 
   useEffect(() => {
     Keyboard.dismiss();

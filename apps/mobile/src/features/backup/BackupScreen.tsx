@@ -11,10 +11,10 @@ import { Screen, ScreenHeader, ScreenScrollView } from "../../components/Screen"
 import { SectionHeader } from "../../components/SectionHeader";
 import { countData } from "../../repositories/backupRepository";
 import { readCloudState } from "../../repositories/cloudBackupRepository";
-import { findLatestRestorePoint } from "../../repositories/restorePointRepository";
 import { useNow } from "../../state/clockStore";
 import { useFormatter } from "../../state/settingsStore";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
+import { findUndoableRestorePoint } from "../../usecases/backup/restorePoints";
 import { ExportSection } from "../reports/ExportSection";
 import { CloudBackupCard } from "./CloudBackupCard";
 import { CloudRestoreSheet } from "./CloudRestoreSheet";
@@ -29,8 +29,12 @@ export function BackupScreen(): ReactElement {
   const flow = useRestoreFlow();
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
   // Queued together, so that the switch does not wait for the upload that it starts.
-  const overviewQuery = useDatabaseQuery(["backupOverview"], (executor) =>
-    Promise.all([readCloudState(executor), countData(executor), findLatestRestorePoint(executor)]),
+  const overviewQuery = useDatabaseQuery(["backupOverview"], (executor, time) =>
+    Promise.all([
+      readCloudState(executor),
+      countData(executor),
+      findUndoableRestorePoint(executor, time),
+    ]),
   );
 
   return (

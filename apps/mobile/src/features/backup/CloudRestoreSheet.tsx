@@ -13,7 +13,7 @@ import { PickerSheet } from "../../components/sheets/PickerSheet";
 import { useServices } from "../../state/servicesContext";
 import { prepareCloudRestore } from "../../usecases/backup/cloudRestore";
 import type { PreparedRestore } from "../../usecases/backup/restoreBackup";
-import { getBackupErrorMessage } from "./backupText";
+import { getBackupErrorMessage, getCheckErrorTitle } from "./backupText";
 
 const CODE_PLACEHOLDER = "XXXX-XXXX-XXXX-XXXX";
 
@@ -71,7 +71,10 @@ export function CloudRestoreSheet({ onFound, onClose }: CloudRestoreSheetProps):
           <FieldError error={isCodeInvalid ? t("restore.invalidCode") : undefined} />
         </View>
         {download.isError && !isCodeInvalid && (
-          <Banner title={t("unreadable")} message={getBackupErrorMessage(download.error)} />
+          <Banner
+            title={getCheckErrorTitle(download.error)}
+            message={getBackupErrorMessage(download.error)}
+          />
         )}
       </View>
     </PickerSheet>

@@ -17,3 +17,10 @@ export function getBackupErrorMessage(error: unknown): string {
     ? i18n.t(`errors.${error.code}`, { ns: "backup", path: error.path })
     : getWriteErrorMessage(error);
 }
+
+/** A server that cannot be reached says nothing about whether the backup is readable. */
+export function getCheckErrorTitle(error: unknown): string {
+  const isServerError =
+    error instanceof BackupError && ["unreachable", "refused"].includes(error.code);
+  return i18n.t(isServerError ? "restore.failed" : "unreadable", { ns: "backup" });
+}

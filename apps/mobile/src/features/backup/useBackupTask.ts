@@ -7,7 +7,10 @@ import { getBackupErrorMessage } from "./backupText";
 type BackupTask = {
   isRunning: boolean;
   /** Ignored while a task is running. `onError` receives the translated cause. Never rejects. */
-  runTask(task: () => Promise<void>, onError: (message: string) => void): Promise<void>;
+  runTask(
+    task: () => Promise<void>,
+    onError: (message: string, error: unknown) => void,
+  ): Promise<void>;
 };
 
 export function useBackupTask(): BackupTask {
@@ -22,7 +25,7 @@ export function useBackupTask(): BackupTask {
     setIsRunning(true);
     await task().catch((error) => {
       if (!(error instanceof BackupError)) logError("Backup task failed", error);
-      onError(getBackupErrorMessage(error));
+      onError(getBackupErrorMessage(error), error);
     });
     isRunningRef.current = false;
     setIsRunning(false);

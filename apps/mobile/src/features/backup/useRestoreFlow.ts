@@ -8,6 +8,7 @@ import { prepareCloudRestore } from "../../usecases/backup/cloudRestore";
 import { prepareFileRestore } from "../../usecases/backup/fileBackup";
 import { type PreparedRestore, prepareUndoRestore } from "../../usecases/backup/restoreBackup";
 import type { ProgressListener } from "../../usecases/progress";
+import { getCheckErrorTitle } from "./backupText";
 import { useBackupTask } from "./useBackupTask";
 
 type RestoreSource = "file" | "cloud" | "undo";
@@ -52,7 +53,9 @@ export function useRestoreFlow(): RestoreFlow {
   }
 
   function runCheck(check: () => Promise<void>): void {
-    void runTask(check, (message) => setStep({ name: "failed", title: t("unreadable"), message }));
+    void runTask(check, (message, error) =>
+      setStep({ name: "failed", title: getCheckErrorTitle(error), message }),
+    );
   }
 
   async function commitRestore(source: RestoreSource, restore: PreparedRestore): Promise<void> {

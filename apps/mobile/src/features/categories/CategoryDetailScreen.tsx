@@ -35,7 +35,10 @@ export function CategoryDetailScreen({
         {topics.length > 0 ? (
           <Button label={t("chooseTopics")} onPress={() => setIsChoosingTopics(true)} />
         ) : (
-          <Button label={t("createTopic")} onPress={() => navigation.navigate("TopicEditor", {})} />
+          <Button
+            label={t("createTopic")}
+            onPress={() => navigation.navigate("TopicEditor", { categoryId: category.id })}
+          />
         )}
       </EmptyState>
     );

@@ -11,7 +11,7 @@ import { View } from "react-native";
 
 import { Chip } from "../../components/Chip";
 import { FieldError } from "../../components/FieldError";
-import { NumberPad } from "../../components/NumberPad";
+import { NumberPad, type PadKey } from "../../components/NumberPad";
 import { useKeyboardHeight } from "../../components/useKeyboardHeight";
 import { useFormatter } from "../../state/settingsStore";
 import type { RecordEditorData } from "../../usecases/recordEditorData";
@@ -36,6 +36,11 @@ export function RecordFields({
   function setText(text: string): void {
     setIsPrefilled(false);
     field.onChange(text);
+  }
+
+  function pressKey(key: PadKey): void {
+    field.onChange(applyValueKey(field.value, key, isPrefilled));
+    if (key !== "sign") setIsPrefilled(false);
   }
 
   function selectRecentValue(value: number): void {
@@ -66,7 +71,7 @@ export function RecordFields({
       {!isKeyboardOpen && (
         <NumberPad
           decimalSeparator={getDecimalSeparator(formatter.numberLocale)}
-          onKeyPress={(key) => setText(applyValueKey(field.value, key, isPrefilled))}
+          onKeyPress={pressKey}
         />
       )}
     </View>

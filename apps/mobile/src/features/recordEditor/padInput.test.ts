@@ -12,6 +12,10 @@ describe("applyValueKey", () => {
     expect(applyValueKey("250", key, true)).toBe(expected);
   });
 
+  it("keeps the sign of a pre-filled value that a digit replaces", () => {
+    expect(applyValueKey("-250", "5", true)).toBe("-5");
+  });
+
   it.each([
     ["25", "0", "250"],
     ["0", "5", "5"],

@@ -2,13 +2,13 @@ import { MAX_SIGNIFICANT_DIGITS } from "@meantime/domain";
 
 import type { PadKey } from "../../components/NumberPad";
 
-/** The text of a number field after `key`. With `isPrefilled`, a digit or separator replaces it. */
+/** The text of a number field after `key`. With `isPrefilled`, a digit or separator replaces all but its sign. */
 export function applyValueKey(text: string, key: PadKey, isPrefilled: boolean): string {
   if (key === "clear") return "";
   if (key === "backspace") return text.slice(0, -1);
   if (key === "sign") return text.startsWith("-") ? text.slice(1) : `-${text}`;
 
-  const base = isPrefilled ? "" : text;
+  const base = isPrefilled ? text.replace(/[^-]/g, "") : text;
   if (key === "." || key === ",") {
     if (/[.,]/.test(base)) return base;
     return /\d/.test(base) ? base + key : `${base}0${key}`;

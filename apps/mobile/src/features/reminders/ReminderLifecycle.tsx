@@ -1,4 +1,3 @@
-import { useBottomSheetModal } from "@gorhom/bottom-sheet";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 
@@ -14,7 +13,6 @@ export function ReminderLifecycle(): ReactElement {
   const services = useServices();
   const { reminderScheduler, logError } = services;
   const navigation = useNavigation();
-  const { dismissAll: dismissPickerSheets } = useBottomSheetModal();
 
   // Permissions can change in the system's settings while the app is in the background.
   useForeground(() => {
@@ -27,11 +25,9 @@ export function ReminderLifecycle(): ReactElement {
   useEffect(
     () =>
       reminderScheduler.subscribeToTaps((topicId) => {
-        // A picker sheet is drawn above the navigator and would cover Add Record.
-        dismissPickerSheets();
         navigation.navigate("RecordEditor", { topicId });
       }),
-    [reminderScheduler, navigation, dismissPickerSheets],
+    [reminderScheduler, navigation],
   );
 
   return <PermissionPrompts />;

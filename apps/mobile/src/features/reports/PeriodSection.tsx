@@ -1,3 +1,4 @@
+import { getDayStart } from "@meantime/domain";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -18,6 +19,9 @@ export function PeriodSection({ form }: { form: ReportForm }): ReactElement {
   const { t } = useTranslation("reports");
   const formatter = useFormatter();
   const [editedField, setEditedField] = useState<keyof ReportPeriod | null>(null);
+  const { firstDay, lastDay } = form.period;
+  // After choosing a first day years ago, the last day is picked near the end of that year.
+  const latestLastDay = Math.min(Math.max(firstDay, lastDay), getDayStart(firstDay, 364));
   return (
     <>
       <SectionHeader title={t("form.period")} />
@@ -50,6 +54,7 @@ export function PeriodSection({ form }: { form: ReportForm }): ReactElement {
         <PickerSheet title={t(`form.${editedField}`)} onClose={() => setEditedField(null)}>
           <DayPicker
             value={form.period[editedField]}
+            initialMonth={editedField === "lastDay" ? latestLastDay : undefined}
             onChange={(day) => {
               form.setPeriod({ ...form.period, [editedField]: day });
               setEditedField(null);

@@ -119,3 +119,13 @@ describe("Interval tab", () => {
     expect(screen.getByText("Next around 16:00")).toBeOnTheScreen();
   });
 });
+
+it("opens a cumulative topic on the week of its last record", async () => {
+  await openTab(
+    "Stats",
+    { "2026-11-02 08:00": 100, "2027-01-08 08:00": 512 },
+    { cumulative: true },
+  );
+
+  expect(screen.getByText("+412 ml since first log")).toBeOnTheScreen();
+});

@@ -13,9 +13,11 @@ import { OverallPanel } from "./OverallPanel";
 import { PeriodCard } from "./PeriodCard";
 import { useStatsTab } from "./useStatsTab";
 
-export function StatsTab({ topic }: { topic: Topic }): ReactElement {
+type StatsTabProps = { topic: Topic; lastLoggedAt: number | null };
+
+export function StatsTab({ topic, lastLoggedAt }: StatsTabProps): ReactElement {
   const { t } = useTranslation(["statistics", "common"]);
-  const tab = useStatsTab(topic);
+  const tab = useStatsTab(topic, lastLoggedAt);
   const { metric } = tab;
 
   return (

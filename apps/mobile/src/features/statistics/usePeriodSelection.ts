@@ -22,12 +22,13 @@ export type PeriodControls = {
   movePeriod(offset: number): void;
 };
 
-export function usePeriodSelection(): PeriodControls {
+/** Starts on the week of `initialTime`, or on the current week when that is null or in it. */
+export function usePeriodSelection(initialTime: number | null): PeriodControls {
   const { weekStart } = useSettings();
-  const [state, setState] = useState<SelectionState>({
-    unit: "week",
-    time: null,
-    comparisonTime: null,
+  const [state, setState] = useState<SelectionState>(() => {
+    const currentWeek = getPeriodRange("week", useClockStore.getState().now, weekStart);
+    const time = initialTime !== null && initialTime < currentWeek.start ? initialTime : null;
+    return { unit: "week", time, comparisonTime: time };
   });
   const { unit } = state;
   // The last instant of a period identifies it, and is in its last day, week and month too.

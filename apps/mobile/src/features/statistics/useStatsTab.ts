@@ -32,9 +32,10 @@ type StatsTabState = PeriodControls & {
   canLoadHistory: boolean;
 };
 
-export function useStatsTab(topic: Topic): StatsTabState {
+export function useStatsTab(topic: Topic, lastLoggedAt: number | null): StatsTabState {
   const isFocused = useIsFocused();
-  const controls = usePeriodSelection();
+  // A level is logged rarely, and a week without a record has neither a level nor a change.
+  const controls = usePeriodSelection(topic.cumulative ? lastLoggedAt : null);
   const { selection, comparisonSelection } = controls;
   const metrics = listTopicMetrics(topic);
   const [chosenMetric, selectMetric] = useState<Metric | null>(null);

@@ -24,7 +24,7 @@ export function TopicDetailScreen({ route }: ScreenProps<"TopicDetail">): ReactE
       <QueryView query={query}>
         {(summary) =>
           summary ? (
-            <TopicTabs topic={summary.topic} highlightedRecordId={recordId} />
+            <TopicTabs summary={summary} highlightedRecordId={recordId} />
           ) : (
             <MissingItemRedirect message={t("errors.topicMissing")} />
           )

@@ -14,14 +14,17 @@ import { useNow } from "../../state/clockStore";
 import { useFormatter } from "../../state/settingsStore";
 import { useColors, useTopicPalette } from "../../theme/useTheme";
 import type { TopicSummary } from "../../usecases/topicSummaries";
+import { useNotificationPermission } from "../reminders/useNotificationPermission";
 
 function useSubtitle({ lastRecord, reminderDueAt }: TopicSummary): string {
-  const { t } = useTranslation(["topics", "common"]);
+  const { t } = useTranslation(["topics", "common", "reminders"]);
   const formatter = useFormatter();
   const now = useNow();
+  const { status: permissionStatus = "granted" } = useNotificationPermission();
 
   function describeReminder(dueAt: number): string {
     if (dueAt <= now) return t("home.overdue", { duration: formatter.formatDuration(now - dueAt) });
+    if (permissionStatus !== "granted") return t("reminders:editor.blockedTitle");
     return countDaysBetween(now, dueAt) === 0
       ? t("detail.reminderAt", { time: formatter.formatTime(dueAt) })
       : t("detail.reminderOn", { dayAndTime: formatter.formatDayAndTime(dueAt, now) });

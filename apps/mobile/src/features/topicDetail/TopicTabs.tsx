@@ -1,4 +1,3 @@
-import type { Topic } from "@meantime/domain";
 import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
@@ -15,6 +14,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { useColors, useTopicPalette } from "../../theme/useTheme";
+import type { TopicSummary } from "../../usecases/topicSummaries";
 import { CalendarTab } from "../calendar/CalendarTab";
 import { IntervalTab } from "../intervals/IntervalTab";
 import { StatsTab } from "../statistics/StatsTab";
@@ -43,9 +43,12 @@ function createTabOptions(label: string, icon: LucideIcon): BottomTabNavigationO
   };
 }
 
-type TopicTabsProps = { topic: Topic; highlightedRecordId: string | undefined };
+type TopicTabsProps = { summary: TopicSummary; highlightedRecordId: string | undefined };
 
-export function TopicTabs({ topic, highlightedRecordId }: TopicTabsProps): ReactElement {
+export function TopicTabs({
+  summary: { topic, lastRecord },
+  highlightedRecordId,
+}: TopicTabsProps): ReactElement {
   const { t } = useTranslation("topics");
   const { textSecondary } = useColors();
   const { solid } = useTopicPalette(topic.color);
@@ -72,7 +75,7 @@ export function TopicTabs({ topic, highlightedRecordId }: TopicTabsProps): React
         {() => <IntervalTab topic={topic} />}
       </Tabs.Screen>
       <Tabs.Screen name="Stats" options={createTabOptions(t("detail.stats"), ChartColumn)}>
-        {() => <StatsTab topic={topic} />}
+        {() => <StatsTab topic={topic} lastLoggedAt={lastRecord?.loggedAt ?? null} />}
       </Tabs.Screen>
     </Tabs.Navigator>
   );

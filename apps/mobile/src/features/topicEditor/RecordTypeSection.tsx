@@ -21,10 +21,12 @@ import { TextFieldRow } from "./TextFieldRow";
 /** The iOS number pads have no minus key. */
 const SIGNED_DECIMAL_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
+const VALUE_FIELD_NAMES = ["unit", "defaultValue"] as const;
+
 /** What each log holds, the settings that depend on it, and the category. */
 export function RecordTypeSection(): ReactElement {
   const { t } = useTranslation("topics");
-  const { resetField } = useFormContext<TopicFormValues>();
+  const { resetField, trigger } = useFormContext<TopicFormValues>();
   const { field: recordType } = useController<TopicFormValues, "recordType">({
     name: "recordType",
   });
@@ -36,11 +38,10 @@ export function RecordTypeSection(): ReactElement {
   });
   const topic = { recordType: recordType.value, noteOptional: noteOptional.value };
 
-  function changeRecordType(newType: RecordType): void {
+  async function changeRecordType(newType: RecordType): Promise<void> {
     // A hidden field must not hold invalid text that would block saving.
-    if (!hasValueField({ recordType: newType })) {
-      resetField("unit");
-      resetField("defaultValue");
+    for (const name of hasValueField({ recordType: newType }) ? [] : VALUE_FIELD_NAMES) {
+      if (!(await trigger(name))) resetField(name);
     }
     recordType.onChange(newType);
   }

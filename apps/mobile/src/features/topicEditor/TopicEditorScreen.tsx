@@ -24,8 +24,13 @@ function ExistingTopicEditor({ topicId }: { topicId: string }): ReactElement {
 }
 
 export function TopicEditorScreen({ route }: ScreenProps<"TopicEditor">): ReactElement {
-  const { topicId, templateKey } = route.params;
+  const { topicId, templateKey, categoryId = null } = route.params;
   const template = useTemplates().find(({ key }) => key === templateKey);
   if (topicId) return <ExistingTopicEditor topicId={topicId} />;
-  return <TopicForm topicId={null} initialDraft={template?.draft ?? BLANK_TOPIC_DRAFT} />;
+  return (
+    <TopicForm
+      topicId={null}
+      initialDraft={{ ...(template?.draft ?? BLANK_TOPIC_DRAFT), categoryId }}
+    />
+  );
 }

@@ -15,6 +15,7 @@ import { RowGroup } from "../../components/rows/RowGroup";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import { SectionHeader } from "../../components/SectionHeader";
 import { TopicIcon } from "../../components/TopicIcon";
+import { useBackButton } from "../../components/useBackButton";
 import { allowsSeveralTopics } from "../../usecases/widgets/widgetConfigs";
 import type { WidgetIdentity } from "../../usecases/widgets/widgetContent";
 import { useWidgetConfiguration } from "./useWidgetConfiguration";
@@ -37,6 +38,8 @@ export function WidgetConfigurationScreen({
   );
   const isMultiple = allowsSeveralTopics(widget.kind);
   const cancelConfiguration = (): void => onClose("cancel");
+  // The main navigator shares this runtime and would otherwise consume the press.
+  useBackButton(cancelConfiguration);
 
   const header = (
     <View className="min-h-16 flex-row items-center gap-1 py-2 ps-1 pe-3">

@@ -1,4 +1,4 @@
-import { readAllData, undoLatestRestore } from "@meantime/dev/backupHelpers";
+import { readAllData, restoreFile, undoLatestRestore } from "@meantime/dev/backupHelpers";
 import { buildRecord, buildTopic, parseLocalTime } from "@meantime/dev/builders";
 import { createFakeBackupServer, type FakeBackupServer } from "@meantime/dev/fakeBackupServer";
 import { createNodeServices, type NodeServices } from "@meantime/dev/nodeServices";
@@ -15,6 +15,7 @@ import {
   switchToNewCode,
 } from "./cloudSettings";
 import { runCloudBackupIfDue } from "./cloudUpload";
+import { createBackupFile } from "./fileBackup";
 
 let server: FakeBackupServer;
 let phone: NodeServices;
@@ -176,6 +177,32 @@ it("restores the phone's own backup although its daily upload ran during the con
   await restore.commit();
 
   expect((await readAllData(phone)).topics).toEqual(restore.backup.topics);
+});
+
+describe("undoing a file restore", () => {
+  it("does not let the empty database replace what was uploaded since", async () => {
+    const newPhone = { ...(await createNodeServices()), backupClient: server };
+    await enableCloudBackup(newPhone);
+    await restoreFile(newPhone, (await createBackupFile(phone)).bytes);
+    await runNextDay(newPhone);
+
+    await undoLatestRestore(newPhone);
+    await runNextDay(newPhone);
+
+    const { backupJson } = server.backups.get((await getState(newPhone)).code);
+    expect(JSON.parse(backupJson).records).toHaveLength(1);
+  });
+
+  it("does not upload a copy that the user has deleted since", async () => {
+    await enableCloudBackup(phone);
+    await restoreFile(phone, (await createBackupFile(phone)).bytes);
+    await deleteCloudBackup(phone, await getState());
+
+    await undoLatestRestore(phone);
+    await runNextDay();
+
+    expect(server.backups.size).toBe(0);
+  });
 });
 
 describe("restoring on a second phone", () => {

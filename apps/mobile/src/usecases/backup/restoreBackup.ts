@@ -2,7 +2,7 @@ import type { Backup, CloudBackupState, Settings } from "@meantime/domain";
 
 import type { SqlExecutor } from "../../db/database";
 import type { AppServices } from "../../platform/appServices";
-import { replaceAllData } from "../../repositories/backupRepository";
+import { countData, replaceAllData } from "../../repositories/backupRepository";
 import { upsertCategory } from "../../repositories/categoryRepository";
 import { readCloudState, writeCloudState } from "../../repositories/cloudBackupRepository";
 import { insertRecords } from "../../repositories/recordRepository";
@@ -93,10 +93,21 @@ export function restoreBackup(
   async function saveRestorePoint(executor: SqlExecutor, settings: Settings): Promise<void> {
     const backupJson = await createBackupJson(executor, { exportedAt: now, settings });
     const restorePoint = { backupJson, cloudState: await readCloudState(executor) };
-    await insertRestorePoint(executor, restorePoint, now);
+    const { recordCount } = await countData(executor);
+    await insertRestorePoint(executor, restorePoint, { createdAt: now, recordCount });
     if (cloudState) await writeCloudState(executor, cloudState);
   }
   return replaceData(services, backup, saveRestorePoint, onProgress);
+}
+
+function getUndoneCloudState(
+  saved: CloudBackupState | null,
+  current: CloudBackupState | null,
+): CloudBackupState | null {
+  // The same ownerToken means the same cloud copy, which `current` describes more recently.
+  if (saved?.ownerToken === current?.ownerToken) return current;
+  // Undo never switches on a backup that the user has switched off or deleted since.
+  return saved && { ...saved, isEnabled: saved.isEnabled && current?.isEnabled === true };
 }
 
 /**
@@ -112,7 +123,10 @@ export async function prepareUndoRestore(
   const backup = await readBackupJson(backupJson, onProgress);
   async function consumeRestorePoint(executor: SqlExecutor): Promise<void> {
     await deleteRestorePoint(executor, restorePointId);
-    await writeCloudState(executor, cloudState);
+    await writeCloudState(
+      executor,
+      getUndoneCloudState(cloudState, await readCloudState(executor)),
+    );
   }
   return {
     backup,
