@@ -25,6 +25,10 @@ export type Database = SqlExecutor & {
   runTransaction<Result>(callback: (executor: SqlExecutor) => Promise<Result>): Promise<Result>;
 };
 
+/** A cache of up to 32 MB holds the indexes of 100,000 records; the default is 2 MB. */
+const CONNECTION_PRAGMAS =
+  "PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000";
+
 export class NewerDatabaseError extends Error {}
 
 async function runInTransaction<Result>(
@@ -79,7 +83,7 @@ export function createDatabase(
     return runExclusively(async () => {
       connection ??= await openConnection();
       if (!isMigrated) {
-        await connection.runScript("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON");
+        await connection.runScript(CONNECTION_PRAGMAS);
         await applyMigrations(connection, migrations);
         isMigrated = true;
       }

@@ -31,7 +31,7 @@ export const MIGRATIONS: readonly string[] = [
   ) STRICT;
 
   CREATE TABLE records (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL,
     topic_id TEXT NOT NULL REFERENCES topics (id) ON DELETE CASCADE,
     logged_at INTEGER NOT NULL,
     value REAL,
@@ -41,6 +41,8 @@ export const MIGRATIONS: readonly string[] = [
     updated_at INTEGER NOT NULL
   ) STRICT;
 
+  -- Not a primary key, so that a restore can build it after inserting.
+  CREATE UNIQUE INDEX records_by_id ON records (id);
   -- Gives the timeline order and covers every aggregate.
   CREATE INDEX records_by_time ON records (topic_id, logged_at, created_at, id, value);
   -- Finds the highest and lowest values, and numbers in search.

@@ -13,18 +13,20 @@ function selectLastValueBefore(timeExpression: string): string {
   ) END`;
 }
 
+const TOPIC_ID = "request.value ->> 0";
+const START = "request.value ->> 1";
+const END = "request.value ->> 2";
+const ELAPSED_END = `min(${END}, $now + 1)`;
+
+// Grouping by rowid, the order in which json_each returns rows, spares SQLite a sort of the records.
 const AGGREGATE_BUCKETS = `
-  WITH request AS (
-    SELECT key AS position, value ->> 0 AS topicId, value ->> 1 AS start, value ->> 2 AS "end",
-      min(value ->> 2, $now + 1) AS elapsedEnd
-    FROM json_each($requests)
-  ),
-  totals AS (
-    SELECT request.*, count(logged_at) AS recordCount, count(value) AS valueCount,
-      total(value) AS sum
-    FROM request LEFT JOIN records
-      ON topic_id = topicId AND logged_at >= start AND logged_at < elapsedEnd
-    GROUP BY position
+  WITH totals AS (
+    SELECT request.key AS position, ${TOPIC_ID} AS topicId, ${START} AS start, ${END} AS "end",
+      ${ELAPSED_END} AS elapsedEnd, count(logged_at) AS recordCount,
+      count(records.value) AS valueCount, total(records.value) AS sum
+    FROM json_each($requests) AS request LEFT JOIN records
+      ON topic_id = ${TOPIC_ID} AND logged_at >= ${START} AND logged_at < ${ELAPSED_END}
+    GROUP BY request.rowid
   )
   SELECT start, "end", recordCount, valueCount, sum,
     (SELECT count(*) FROM records

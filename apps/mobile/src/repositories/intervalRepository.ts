@@ -25,19 +25,19 @@ const SHORTEST_INTERVAL = `
 const LONGEST_SO_FAR = "max(longest, gapEnd - gapStart)";
 
 /**
- * Jumps ahead by the longest interval so far, and measures the interval that contains that time.
- * Those in between fit inside the jump, so none of them is longer.
+ * Jumps to the last record within the longest interval so far: no interval inside that jump can be
+ * longer. When there is no such record, the next interval is a new longest one.
  */
 const LONGEST_INTERVAL = `
   WITH RECURSIVE visited (gapStart, gapEnd, longest) AS (
     SELECT ${FIRST_TIME}, ${FIRST_TIME}, 0
     UNION ALL
-    SELECT
-      (SELECT max(logged_at) FROM records
-       WHERE topic_id = $topicId AND logged_at <= gapEnd + ${LONGEST_SO_FAR}),
-      (SELECT min(logged_at) FROM records
-       WHERE topic_id = $topicId AND logged_at > gapEnd + ${LONGEST_SO_FAR} AND logged_at < $end),
-      ${LONGEST_SO_FAR}
+    SELECT gapEnd, coalesce(
+      (SELECT max(logged_at) FROM records WHERE topic_id = $topicId
+         AND logged_at > gapEnd AND logged_at <= min(gapEnd + ${LONGEST_SO_FAR}, $end - 1)),
+      (SELECT min(logged_at) FROM records WHERE topic_id = $topicId
+         AND logged_at > gapEnd AND logged_at < $end)
+    ), ${LONGEST_SO_FAR}
     FROM visited WHERE gapEnd IS NOT NULL
   )
   SELECT max(longest) FROM visited`;
