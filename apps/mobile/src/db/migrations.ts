@@ -1,3 +1,21 @@
+/** Recomputes `interval_ms` of every record, or of those that an appended WHERE clause selects. */
+export const UPDATE_INTERVALS = `
+  UPDATE records SET interval_ms = logged_at - (
+    SELECT logged_at FROM records AS previous
+    WHERE topic_id = records.topic_id
+      -- Without the unary plus, SQLite seeks on logged_at alone and scans equal timestamps.
+      AND (logged_at, created_at, id) < (+records.logged_at, +records.created_at, +records.id)
+    ORDER BY logged_at DESC, created_at DESC, id DESC LIMIT 1
+  )`;
+
+function selectNextRowId(row: "NEW" | "OLD"): string {
+  return `
+    SELECT rowid FROM records
+    WHERE topic_id = ${row}.topic_id
+      AND (logged_at, created_at, id) > (+${row}.logged_at, +${row}.created_at, +${row}.id)
+    ORDER BY logged_at, created_at, id LIMIT 1`;
+}
+
 /**
  * The script at index N upgrades the schema from user_version N to N + 1.
  * Append new scripts; never change one that has been released.
@@ -38,7 +56,8 @@ export const MIGRATIONS: readonly string[] = [
     note TEXT,
     search_text TEXT, -- the note, case-folded in JavaScript because SQLite folds only ASCII
     created_at INTEGER NOT NULL,
-    updated_at INTEGER NOT NULL
+    updated_at INTEGER NOT NULL,
+    interval_ms INTEGER -- since the topic's previous record; NULL for its first
   ) STRICT;
 
   -- Not a primary key, so that a restore can build it after inserting.
@@ -49,6 +68,20 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX records_by_value ON records (topic_id, value, logged_at) WHERE value IS NOT NULL;
   -- Lets search scan notes newest first without reading the table.
   CREATE INDEX records_by_note ON records (logged_at, search_text) WHERE search_text IS NOT NULL;
+  -- Finds the shortest and longest intervals.
+  CREATE INDEX records_by_interval ON records (topic_id, interval_ms, logged_at)
+    WHERE interval_ms IS NOT NULL;
+
+  -- An edit deletes the record and inserts it again, so there is no trigger on UPDATE.
+  CREATE TRIGGER update_intervals_after_insert AFTER INSERT ON records BEGIN
+    ${UPDATE_INTERVALS} WHERE rowid = NEW.rowid;
+    ${UPDATE_INTERVALS} WHERE rowid = (${selectNextRowId("NEW")});
+  END;
+  -- The condition skips the cascade from a deleted topic.
+  CREATE TRIGGER update_intervals_after_delete AFTER DELETE ON records
+  WHEN EXISTS (SELECT 1 FROM topics WHERE id = OLD.topic_id) BEGIN
+    ${UPDATE_INTERVALS} WHERE rowid = (${selectNextRowId("OLD")});
+  END;
 
   CREATE TABLE settings (
     key TEXT PRIMARY KEY,

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from "../db/database";
+import { UPDATE_INTERVALS } from "../db/migrations";
 
 export type DataCounts = { topicCount: number; recordCount: number };
 
@@ -42,19 +43,26 @@ export async function readRecordChunk(
 /**
  * Deletes all categories, topics and records, then runs `insertData`. `executor` must be a
  * transaction. Dropping `records` and indexing it afterwards is several times faster than deleting
- * and indexing row by row.
+ * and indexing row by row, and bypasses its triggers.
  */
 export async function replaceAllData(
   executor: SqlExecutor,
   insertData: () => Promise<void>,
 ): Promise<void> {
-  const schema = await executor.query<{ type: string; sql: string }>(
-    "SELECT type, sql FROM sqlite_schema WHERE tbl_name = 'records' AND sql IS NOT NULL",
+  const schema = await executor.query<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE tbl_name = 'records' AND sql IS NOT NULL",
   );
+  async function createSchemaObjects(isIncluded: (name: string) => boolean): Promise<void> {
+    for (const { name, sql } of schema) if (isIncluded(name)) await executor.run(sql);
+  }
+
   await executor.run("DROP TABLE records");
-  for (const { type, sql } of schema) if (type === "table") await executor.run(sql);
+  await createSchemaObjects((name) => name === "records");
   await executor.run("DELETE FROM topics");
   await executor.run("DELETE FROM categories");
   await insertData();
-  for (const { type, sql } of schema) if (type !== "table") await executor.run(sql);
+  // UPDATE_INTERVALS reads this index, and would have to maintain records_by_interval.
+  await createSchemaObjects((name) => name === "records_by_time");
+  await executor.run(UPDATE_INTERVALS);
+  await createSchemaObjects((name) => name !== "records" && name !== "records_by_time");
 }

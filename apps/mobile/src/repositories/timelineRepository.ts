@@ -33,14 +33,7 @@ export function listTimelineRecords(
   if (range) conditions.push("logged_at >= $start AND logged_at < $end");
 
   return executor.query<TimelineRecord>(
-    `SELECT ${RECORD_COLUMNS}, (
-       SELECT previous.logged_at FROM records AS previous
-       WHERE previous.topic_id = records.topic_id
-         AND (previous.logged_at, previous.created_at, previous.id)
-           -- Without the unary plus, SQLite seeks on logged_at alone and scans equal timestamps.
-           < (+records.logged_at, +records.created_at, +records.id)
-       ORDER BY ${NEWEST_FIRST} LIMIT 1
-     ) AS previousLoggedAt
+    `SELECT ${RECORD_COLUMNS}, logged_at - interval_ms AS previousLoggedAt
      FROM records WHERE rowid IN (
        SELECT rowid FROM records WHERE ${conditions.join(" AND ")}
        ORDER BY ${isAscending ? "logged_at, created_at, id" : NEWEST_FIRST} LIMIT $limit
