@@ -56,7 +56,7 @@ export function getPeriodRange(
 export function splitRange(range: TimeRange, unit: "hour" | "day" | "month"): TimeRange[] {
   const getNextStart = (start: number): number => {
     if (unit === "hour") return start + HOUR_MS;
-    if (unit === "day") return getDayStart(start, 1);
+    if (unit === "day") return setTimeOfDay(start, 24, 0);
     return dayjs(start).add(1, "month").startOf("month").valueOf();
   };
   const buckets: TimeRange[] = [];

@@ -7,8 +7,9 @@ export type RecordChunk = { json: string; recordCount: number; lastRowId: number
 
 const RECORDS_PER_CHUNK = 5000;
 
+/** ISO 8601 in UTC, with milliseconds. strftime is several times slower than datetime. */
 function formatTimestampSql(column: string): string {
-  return `strftime('%Y-%m-%dT%H:%M:%fZ', ${column} / 1000.0, 'unixepoch')`;
+  return `replace(datetime(${column} / 1000.0, 'unixepoch', 'subsec'), ' ', 'T') || 'Z'`;
 }
 
 export async function countData(executor: SqlExecutor): Promise<DataCounts> {

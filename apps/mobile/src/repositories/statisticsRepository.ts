@@ -70,15 +70,20 @@ export async function listLoggedRangeIndexes(
   topicId: string,
   ranges: TimeRange[],
 ): Promise<number[]> {
-  // One JSON text is quicker to pass to JavaScript than thousands of rows.
-  const [row] = await executor.query<{ indexes: string }>(
-    `SELECT json_group_array(key ORDER BY key) AS indexes FROM json_each($ranges) AS request WHERE EXISTS (
-       SELECT 1 FROM records WHERE topic_id = $topicId
-         AND logged_at >= request.value ->> 0 AND logged_at < request.value ->> 1
-     )`,
-    { topicId, ranges: JSON.stringify(ranges.map(({ start, end }) => [start, end])) },
+  // One flat JSON array each way is quicker than nested arrays or thousands of rows.
+  const [row] = await executor.query<{ nextTimes: string }>(
+    `SELECT json_group_array((
+       SELECT logged_at FROM records WHERE topic_id = $topicId AND logged_at >= start.value
+       ORDER BY logged_at LIMIT 1
+     ) ORDER BY key) AS nextTimes FROM json_each($starts) AS start`,
+    { topicId, starts: JSON.stringify(ranges.map((range) => range.start)) },
   );
-  return JSON.parse(row?.indexes ?? "[]");
+  const nextTimes: (number | null)[] = JSON.parse(row?.nextTimes ?? "[]");
+  const indexes: number[] = [];
+  ranges.forEach(({ end }, index) => {
+    if ((nextTimes[index] ?? end) < end) indexes.push(index);
+  });
+  return indexes;
 }
 
 /** The record count of each quarter of an hour that has records; `loggedAt` is a time within it. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { MAX_SIGNIFICANT_DIGITS, roundToValuePrecision } from "../decimals";
+import { MAX_FRACTION_DIGITS, MAX_SIGNIFICANT_DIGITS, roundToValuePrecision } from "../decimals";
 import { MAX_NOTE_LENGTH } from "../records";
 import { isWithinLength } from "../text";
 
@@ -16,6 +16,7 @@ const MINUTE_TIMESTAMP_PATTERN = z.regexes.datetime({
 const MIN_TIMESTAMP = Date.parse("0000-01-01T00:00:00.000Z");
 const MAX_TIMESTAMP = Date.parse("9999-12-31T23:59:59.999Z");
 const VALUE_LIMIT = 10 ** MAX_SIGNIFICANT_DIGITS;
+const FRACTION_SCALE = 10 ** MAX_FRACTION_DIGITS;
 
 export function readId(input: unknown): string | undefined {
   return typeof input === "string" && input !== "" ? input : undefined;
@@ -33,7 +34,10 @@ export function readTimestamp(input: unknown): number | undefined {
 export function readValue(input: unknown): number | null | undefined {
   if (input === null || input === undefined) return null;
   if (typeof input !== "number") return undefined;
-  const value = Number.isInteger(input) ? input : roundToValuePrecision(input);
+  // Rounding goes through text, which is slow, and nearly every value is within the limits already.
+  const scaled = Math.round(input * FRACTION_SCALE);
+  if (Math.abs(scaled) < VALUE_LIMIT && scaled / FRACTION_SCALE === input) return input;
+  const value = roundToValuePrecision(input);
   return Math.abs(value) < VALUE_LIMIT ? value : undefined;
 }
 

@@ -39,13 +39,14 @@ function requireField<Field>(field: Field | undefined, index: number, name: stri
 function parseRecord(input: unknown, index: number): LogRecord {
   if (!isObject(input)) throw new BackupError("invalidField", `records[${index}]`);
   const createdAt = readTimestamp(input.createdAt);
-  // Most records have never been edited, and timestamps take most of the parsing time.
+  // Timestamps take most of the parsing time, and most records are neither back-dated nor edited.
+  const loggedAt = input.loggedAt === input.createdAt ? createdAt : readTimestamp(input.loggedAt);
   const updatedAt =
     input.updatedAt === input.createdAt ? createdAt : readTimestamp(input.updatedAt);
   return {
     id: requireField(readId(input.id), index, "id"),
     topicId: requireField(readId(input.topicId), index, "topicId"),
-    loggedAt: requireField(readTimestamp(input.loggedAt), index, "loggedAt"),
+    loggedAt: requireField(loggedAt, index, "loggedAt"),
     value: requireField(readValue(input.value), index, "value"),
     note: requireField(readNote(input.note), index, "note"),
     createdAt: requireField(createdAt, index, "createdAt"),
@@ -56,8 +57,8 @@ function parseRecord(input: unknown, index: number): LogRecord {
 function collectUniqueIds(entities: { id: string }[], listName: string): Set<string> {
   const ids = new Set<string>();
   entities.forEach(({ id }, index) => {
-    if (ids.has(id)) throw new BackupError("duplicateId", `${listName}[${index}]`);
     ids.add(id);
+    if (ids.size === index) throw new BackupError("duplicateId", `${listName}[${index}]`);
   });
   return ids;
 }
