@@ -12,7 +12,15 @@ const NOTES = [
   "Fell asleep halfway through",
 ] as const;
 
-export type LargeDatasetOptions = { recordCount?: number; yearCount?: number; seed?: number };
+/** The greatest deviation of an evenly spaced record, as a fraction of the mean interval. */
+const EVEN_SPACING_JITTER = 0.6;
+
+export type LargeDatasetOptions = {
+  recordCount?: number;
+  yearCount?: number;
+  seed?: number;
+  spacing?: "irregular" | "even";
+};
 
 function buildNumberedTopic(index: number): Topic {
   return buildTopic({
@@ -25,16 +33,27 @@ function buildNumberedTopic(index: number): Topic {
 
 export const LARGE_TOPIC = buildNumberedTopic(0);
 
-/** 50 topics. LARGE_TOPIC holds `recordCount` irregular records over the last `yearCount` years. */
+/** 50 topics. LARGE_TOPIC holds `recordCount` records over the last `yearCount` years. */
 export function createLargeDataset(
   now: number,
-  { recordCount = 100_000, yearCount = 10, seed = 1 }: LargeDatasetOptions = {},
+  {
+    recordCount = 100_000,
+    yearCount = 10,
+    seed = 1,
+    spacing = "irregular",
+  }: LargeDatasetOptions = {},
 ): Dataset {
   const random = createRandom(seed);
 
+  function generateAgeMs(index: number, length: number): number {
+    const fraction =
+      spacing === "even" ? (index + random() * EVEN_SPACING_JITTER) / length : random();
+    return Math.floor(fraction * yearCount * YEAR_MS);
+  }
+
   function createRecords(topic: Topic, length: number): LogRecord[] {
-    return Array.from({ length }, () =>
-      buildRecord(now - Math.floor(random() * yearCount * YEAR_MS), {
+    return Array.from({ length }, (_, index) =>
+      buildRecord(now - generateAgeMs(index, length), {
         // As long as the UUIDs that the app creates, which affects the size of indexes and files.
         id: crypto.randomUUID(),
         topicId: topic.id,
