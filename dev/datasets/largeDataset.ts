@@ -6,6 +6,8 @@ import { createRandom, pickRandomItem } from "./random";
 const YEAR_MS = 365.25 * DAY_MS;
 const OTHER_TOPIC_COUNT = 49;
 const OTHER_TOPIC_RECORD_COUNT = 100;
+/** Ids are as long as those that the app creates, which affects the size of indexes and files. */
+const UUID_LENGTH = 36;
 const NOTES = [
   "Slight headache",
   "After the lunchtime run",
@@ -24,7 +26,7 @@ export type LargeDatasetOptions = {
 
 function buildNumberedTopic(index: number): Topic {
   return buildTopic({
-    id: `topic-${index}`,
+    id: `topic-${index}`.padEnd(UUID_LENGTH, "x"),
     name: `Topic ${index}`,
     sortOrder: index,
     defaultValue: 250,
@@ -54,7 +56,6 @@ export function createLargeDataset(
   function createRecords(topic: Topic, length: number): LogRecord[] {
     return Array.from({ length }, (_, index) =>
       buildRecord(now - generateAgeMs(index, length), {
-        // As long as the UUIDs that the app creates, which affects the size of indexes and files.
         id: crypto.randomUUID(),
         topicId: topic.id,
         value: Math.round(random() * 5000) / 10,

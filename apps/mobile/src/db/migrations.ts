@@ -45,7 +45,8 @@ export const MIGRATIONS: readonly string[] = [
     reminder_text TEXT NOT NULL,
     sort_order INTEGER NOT NULL,
     created_at INTEGER NOT NULL,
-    updated_at INTEGER NOT NULL
+    updated_at INTEGER NOT NULL,
+    record_count INTEGER NOT NULL DEFAULT 0
   ) STRICT;
 
   CREATE TABLE records (
@@ -72,14 +73,17 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX records_by_interval ON records (topic_id, interval_ms, logged_at)
     WHERE interval_ms IS NOT NULL;
 
+  -- These triggers maintain records.interval_ms and topics.record_count.
   -- An edit deletes the record and inserts it again, so there is no trigger on UPDATE.
-  CREATE TRIGGER update_intervals_after_insert AFTER INSERT ON records BEGIN
+  CREATE TRIGGER records_after_insert AFTER INSERT ON records BEGIN
+    UPDATE topics SET record_count = record_count + 1 WHERE id = NEW.topic_id;
     ${UPDATE_INTERVALS} WHERE rowid = NEW.rowid;
     ${UPDATE_INTERVALS} WHERE rowid = (${selectNextRowId("NEW")});
   END;
   -- The condition skips the cascade from a deleted topic.
-  CREATE TRIGGER update_intervals_after_delete AFTER DELETE ON records
+  CREATE TRIGGER records_after_delete AFTER DELETE ON records
   WHEN EXISTS (SELECT 1 FROM topics WHERE id = OLD.topic_id) BEGIN
+    UPDATE topics SET record_count = record_count - 1 WHERE id = OLD.topic_id;
     ${UPDATE_INTERVALS} WHERE rowid = (${selectNextRowId("OLD")});
   END;
 

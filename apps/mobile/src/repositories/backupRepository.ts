@@ -65,5 +65,8 @@ export async function replaceAllData(
   // UPDATE_INTERVALS reads this index, and would have to maintain records_by_interval.
   await createSchemaObjects((name) => name === "records_by_time");
   await executor.run(UPDATE_INTERVALS);
+  await executor.run(
+    "UPDATE topics SET record_count = (SELECT count(*) FROM records WHERE topic_id = topics.id)",
+  );
   await createSchemaObjects((name) => name !== "records" && name !== "records_by_time");
 }

@@ -47,7 +47,7 @@ export function deleteRecordRow(executor: SqlExecutor, id: string): Promise<void
 /** Includes scheduled records. */
 export async function countTopicRecords(executor: SqlExecutor, topicId: string): Promise<number> {
   const [row] = await executor.query<{ recordCount: number }>(
-    "SELECT count(*) AS recordCount FROM records WHERE topic_id = $topicId",
+    "SELECT record_count AS recordCount FROM topics WHERE id = $topicId",
     { topicId },
   );
   return row?.recordCount ?? 0;

@@ -9,6 +9,7 @@ import {
 
 import type { SqlExecutor } from "../../db/database";
 import { aggregateIntervals } from "../../repositories/intervalRepository";
+import { countTopicRecords } from "../../repositories/recordRepository";
 import {
   countRecordsInRange,
   type DatedValue,
@@ -27,17 +28,11 @@ export type OverallStatistics = LoggedDayFigures & {
   intervals: IntervalFigures | null;
 };
 
-/** `recordCount` is that of `range`. Counting reads every record, so callers share the count. */
-async function loadCountedIntervalFigures(
-  executor: SqlExecutor,
-  topicId: string,
-  range: TimeRange,
-  recordCount: number,
-): Promise<IntervalFigures | null> {
-  const aggregate = await aggregateIntervals(executor, topicId, range);
-  if (!aggregate) return null;
-  const { shortestMs, longestMs, totalMs } = aggregate;
-  return { shortestMs, averageMs: totalMs / (recordCount - 1), longestMs };
+/** Counting a range reads its records, whereas the count of a whole topic is stored. */
+function countRecords(executor: SqlExecutor, topicId: string, range: TimeRange): Promise<number> {
+  return range === ALL_TIME
+    ? countTopicRecords(executor, topicId)
+    : countRecordsInRange(executor, topicId, range);
 }
 
 /** Between the records in `range`, scheduled ones included. Null with fewer than 2 records. */
@@ -46,8 +41,11 @@ export async function loadIntervalFigures(
   topicId: string,
   range = ALL_TIME,
 ): Promise<IntervalFigures | null> {
-  const recordCount = await countRecordsInRange(executor, topicId, range);
-  return loadCountedIntervalFigures(executor, topicId, range, recordCount);
+  const aggregate = await aggregateIntervals(executor, topicId, range);
+  if (!aggregate) return null;
+  const { shortestMs, longestMs, totalMs } = aggregate;
+  const intervalCount = (await countRecords(executor, topicId, range)) - 1;
+  return { shortestMs, averageMs: totalMs / intervalCount, longestMs };
 }
 
 async function loadLoggedDayFigures(
@@ -73,18 +71,12 @@ export async function loadOverallStatistics(
 ): Promise<OverallStatistics> {
   const elapsedRange = { start: range.start, end: Math.min(range.end, now + 1) };
   const scheduledRange = { start: Math.max(range.start, now + 1), end: range.end };
-  const recordCount = await countRecordsInRange(executor, topicId, elapsedRange);
-  const scheduledCount = await countRecordsInRange(executor, topicId, scheduledRange);
+  const scheduledCount = await countRecords(executor, topicId, scheduledRange);
   return {
     ...(await loadLoggedDayFigures(executor, topicId, elapsedRange)),
-    recordCount,
+    recordCount: (await countRecords(executor, topicId, range)) - scheduledCount,
     highest: await findExtremeValue(executor, topicId, elapsedRange, "max"),
     lowest: await findExtremeValue(executor, topicId, elapsedRange, "min"),
-    intervals: await loadCountedIntervalFigures(
-      executor,
-      topicId,
-      range,
-      recordCount + scheduledCount,
-    ),
+    intervals: await loadIntervalFigures(executor, topicId, range),
   };
 }

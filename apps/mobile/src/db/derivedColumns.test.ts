@@ -4,9 +4,9 @@ import { createNodeServices } from "@meantime/dev/nodeServices";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
+import { deleteTopicRow } from "../repositories/topicRepository";
 import { createBackupFile } from "../usecases/backup/fileBackup";
 import { deleteRecord, saveRecord, undoRecordChange } from "../usecases/records";
-import { deleteTopicRow } from "./topicRepository";
 
 const TOPICS = [buildTopic(), buildTopic({ id: "tea" })];
 
@@ -37,7 +37,13 @@ function listMismatchedIntervals(database) {
     ) WHERE interval_ms IS NOT expected_ms`);
 }
 
-it("keeps every interval correct through saves, edits, deletes, undos and restores", () =>
+function listMiscountedTopics(database) {
+  return database.query(`
+    SELECT id, record_count FROM topics
+    WHERE record_count != (SELECT count(*) FROM records WHERE topic_id = topics.id)`);
+}
+
+it("keeps intervals and counts correct through saves, edits, deletes, undos and restores", () =>
   fc.assert(
     fc.asyncProperty(
       fc.array(operationArbitrary, { maxLength: 30, size: "max" }),
@@ -47,6 +53,7 @@ it("keeps every interval correct through saves, edits, deletes, undos and restor
         for (const operation of operations) {
           await applyOperation(services, changes, operation);
           expect(await listMismatchedIntervals(services.database)).toEqual([]);
+          expect(await listMiscountedTopics(services.database)).toEqual([]);
         }
       },
     ),
