@@ -16,6 +16,5 @@ function findChromiumOnPath(): string | undefined {
 export function getChromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath(),
-    args: ["--disable-quic"],
   };
 }

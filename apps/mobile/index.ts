@@ -12,7 +12,7 @@ import { reloadOnTimeZoneChange } from "./src/platform/expoDevice";
 const services = createDeviceServices();
 
 void preventAutoHideAsync();
-reloadOnTimeZoneChange();
+reloadOnTimeZoneChange(services);
 registerCloudBackupTask(services);
 registerWidgets(services);
 registerRootComponent(() => createElement(App, { services }));

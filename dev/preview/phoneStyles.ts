@@ -16,7 +16,6 @@ export function installPhoneStyles(fontScale: number): void {
   style.textContent = `
     ${textSizeRules.join("\n")}
     [dir="rtl"] .text-left { text-align: right }
-    [dir="rtl"] .text-right { text-align: left }
     * { scrollbar-width: none }
     input:focus, textarea:focus, [tabindex="-1"]:focus { outline: none }
     body textarea { field-sizing: content }

@@ -48,7 +48,7 @@ defineScene("logging", async ({ page, t, openPreview, findControl, captureScreen
   await findControl(t("actions.discard")).click();
   await findControl(t("topics:home.oneTap", { value: "250 ml", name: "Water" })).click();
   await captureScreen("home-saved");
-  await findControl(t("topics:home.addLog", { name: "Water the plants" })).click();
+  await openPreview("/topics/plants/log");
   await captureScreen("record-note");
   await findControl(t("actions.close")).click();
   await findControl(t("topics:home.reorder")).click();
@@ -57,6 +57,7 @@ defineScene("logging", async ({ page, t, openPreview, findControl, captureScreen
 
 defineScene("timeline", async ({ page, t, openPreview, addData, findControl, captureScreen }) => {
   await openPreview("/topics/water");
+  await page.getByRole("button", { name: "250 ml" }).first().waitFor();
   await captureScreen("timeline");
   await addData({ records: [buildRecord("2027-01-14 18:00", { id: "scheduled", value: 330 })] });
   await captureScreen("timeline-scheduled");
@@ -69,7 +70,7 @@ defineScene("timeline", async ({ page, t, openPreview, addData, findControl, cap
 });
 
 defineScene("long content", async ({ t, openPreview, addData, findControl, captureScreen }) => {
-  const name = "Blood pressure before breakfast, left arm".slice(0, 40);
+  const name = "Blood pressure before breakfast (seated)";
   const topic = {
     name,
     unit: "millilitres!",

@@ -70,7 +70,7 @@ export function defineScene(title: string, runScene: (scene: Scene) => Promise<v
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(ANIMATION_DURATION_MS / 2);
           await page.screenshot({
-            path: path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`),
+            path: path.join(OUTPUT_DIRECTORY, LANGUAGE, `${name}-${colorScheme}.png`),
           });
         }
       },

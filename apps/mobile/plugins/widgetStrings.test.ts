@@ -17,12 +17,12 @@ async function generateResources(languages, label = "Label") {
       JSON.stringify({ picker: { lastLog: texts, myLogs: texts, weekly: texts } }),
     );
   }
-  await writeWidgetStrings(directory, path.join(directory, "res"));
+  await writeWidgetStrings(languages, directory, path.join(directory, "res"));
   return path.join(directory, "res");
 }
 
 describe("writeWidgetStrings", () => {
-  it("writes one resource directory for each language that has translations", async () => {
+  it("writes one resource directory for each language", async () => {
     const resourceDirectory = await generateResources(["en", "id", "pt-BR", "zh-Hant"]);
 
     expect(readdirSync(resourceDirectory)).toEqual([

@@ -1,7 +1,7 @@
-import { existsSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { LANGUAGES } from "@meantime/domain";
+import type { Language } from "@meantime/domain";
 import type englishTexts from "@meantime/i18n/src/locales/en/widgets.json";
 import { AndroidConfig, XML } from "expo/config-plugins";
 
@@ -16,14 +16,14 @@ export function getStringName(kind: WidgetKind, field: (typeof TEXT_FIELDS)[numb
   return `widget_${WIDGET_NAMES[kind].toLowerCase()}_${field}`;
 }
 
-/** Writes the widget picker's texts as string resources, for each language in `localesDirectory`. */
+/** Writes the widget picker's texts as string resources, for each of `languages`. */
 export async function writeWidgetStrings(
+  languages: readonly Language[],
   localesDirectory: string,
   resourceDirectory: string,
 ): Promise<void> {
-  for (const language of LANGUAGES) {
+  for (const language of languages) {
     const sourcePath = path.join(localesDirectory, language, "widgets.json");
-    if (!existsSync(sourcePath)) continue;
     const { picker }: typeof englishTexts = JSON.parse(readFileSync(sourcePath, "utf8"));
     const items = WIDGET_KINDS.flatMap((kind) =>
       TEXT_FIELDS.map((field) =>

@@ -1,5 +1,6 @@
 import path from "node:path";
 
+import { LANGUAGES } from "@meantime/domain";
 import {
   AndroidConfig,
   type ConfigPlugin,
@@ -63,7 +64,7 @@ const withTranslatedStrings: ConfigPlugin = (config) =>
       const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(
         modConfig.modRequest.projectRoot,
       );
-      await writeWidgetStrings(LOCALES_DIRECTORY, resourceDirectory);
+      await writeWidgetStrings(LANGUAGES, LOCALES_DIRECTORY, resourceDirectory);
       return modConfig;
     },
   ]);

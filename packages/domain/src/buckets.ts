@@ -34,3 +34,11 @@ export function getBucketTotal(
   if (!hasValueField(topic) || bucket.valueCount === 0) return null;
   return topic.cumulative ? getBucketDifference(bucket) : getBucketSum(bucket);
 }
+
+/** As `getBucketTotal`, but a note-only topic has its record count; null without records. */
+export function getBucketTotalOrCount(
+  topic: Pick<Topic, "recordType" | "cumulative">,
+  bucket: Bucket,
+): number | null {
+  return hasValueField(topic) ? getBucketTotal(topic, bucket) : bucket.recordCount || null;
+}

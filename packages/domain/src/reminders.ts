@@ -10,6 +10,11 @@ export function getReminderDueAt(
   return latestLoggedAt + topic.reminderMinutes * MINUTE_MS;
 }
 
+/** How long ago `dueAt` was. Null until that is a full minute, and without a reminder. */
+export function getOverdueDuration(dueAt: number | null, now: number): number | null {
+  return dueAt !== null && now - dueAt >= MINUTE_MS ? now - dueAt : null;
+}
+
 /** The elapsed fraction (0–1) of the reminder interval that ends at `dueAt`. */
 export function getReminderProgress(
   topic: Pick<Topic, "reminderMinutes">,

@@ -70,7 +70,7 @@ export function listTemplates(usesUsMeasurements: boolean): Template[] {
   });
 }
 
-export function isCountableUnit(unit: TemplateUnit | null | undefined): unit is CountableUnit {
+function isCountableUnit(unit: TemplateUnit | null | undefined): unit is CountableUnit {
   return COUNTABLE_UNITS.some((countableUnit) => countableUnit === unit);
 }
 

@@ -1,12 +1,8 @@
 import { z } from "zod";
 
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}
-
 /** Whether `text` has at most `maxLength` code points. */
 export function isWithinLength(text: string, maxLength: number): boolean {
-  return text.length <= maxLength || countCodePoints(text) <= maxLength;
+  return text.length <= maxLength || Array.from(text).length <= maxLength;
 }
 
 /** Trimmed text of at most `maxLength` code points. Issue messages are validation codes. */

@@ -9,15 +9,23 @@ import { useColors, useIsRightToLeft, useResolvedScheme } from "../theme/useThem
 
 /** Applies the theme and the layout direction to what the system draws. */
 export function SystemAppearance(): ReactElement {
-  const { device } = useServices();
+  const { device, logError } = useServices();
   const { theme } = useSettings();
   const { background } = useColors();
   const isRightToLeft = useIsRightToLeft();
   const contentStyle = useResolvedScheme() === "dark" ? "light" : "dark";
 
   useEffect(() => device.setSystemTheme(theme), [device, theme]);
-  useEffect(() => void device.setLayoutDirection(isRightToLeft), [device, isRightToLeft]);
-  useEffect(() => void setBackgroundColorAsync(background), [background]);
+  useEffect(() => {
+    device
+      .setLayoutDirection(isRightToLeft)
+      .catch((error) => logError("setLayoutDirection failed", error));
+  }, [device, isRightToLeft, logError]);
+  useEffect(() => {
+    setBackgroundColorAsync(background).catch((error) =>
+      logError("setBackgroundColorAsync failed", error),
+    );
+  }, [background, logError]);
 
   return (
     <>

@@ -33,7 +33,7 @@ const TONE_CLASSES = {
 };
 
 // React Native swaps left and right in a right-to-left layout.
-const ALIGN_CLASSES = { start: "text-left", center: "text-center", end: "text-right" };
+const ALIGN_CLASSES = { start: "text-left", center: "text-center" };
 
 export type TextTone = keyof typeof TONE_CLASSES;
 

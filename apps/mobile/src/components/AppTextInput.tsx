@@ -21,7 +21,7 @@ type AppTextInputProps = Omit<TextInputProps, "maxLength"> & {
   ref?: (input: { focus(): void } | null | undefined) => void;
   variant?: TextVariant;
   weight?: FontWeight;
-  align?: "start" | "center" | "end";
+  align?: "start" | "center";
 };
 
 /**
@@ -43,9 +43,7 @@ export function AppTextInput({
   const [initialText] = useState(defaultValue);
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   // Unlike Text, TextInput does not swap left and right in a right-to-left layout.
-  const sides = useIsRightToLeft()
-    ? ({ start: "right", center: "center", end: "left" } as const)
-    : ({ start: "left", center: "center", end: "right" } as const);
+  const startSide = useIsRightToLeft() ? "right" : "left";
   return (
     <Input
       defaultValue={initialText}
@@ -53,7 +51,11 @@ export function AppTextInput({
       cursorColor={colors.text}
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
       className={`min-h-11 min-w-0 text-text ${VARIANT_CLASSES[variant].size} ${className}`}
-      style={[getFontStyle(weight, language), { textAlign: sides[align] }, style]}
+      style={[
+        getFontStyle(weight, language),
+        { textAlign: align === "center" ? "center" : startSide },
+        style,
+      ]}
       {...inputProps}
     />
   );

@@ -23,7 +23,10 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
           className="bg-scrim"
           contentContainerClassName="grow items-center justify-center px-6 py-16"
         >
-          <View aria-modal className="w-full max-w-sm gap-2 rounded-sheet bg-surface p-5">
+          <View
+            aria-modal
+            className="w-full max-w-sm gap-2 rounded-sheet border border-outline bg-surface p-5"
+          >
             <AppText role="heading" variant="figure" weight="semibold">
               {title}
             </AppText>

@@ -2,12 +2,15 @@ import Delete from "lucide-react-native/icons/delete";
 import Diff from "lucide-react-native/icons/diff";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useColors, useIsRightToLeft } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
+
+/** In a shorter window, keys shrink to a 44-point target so that the whole pad stays visible. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 type Digit = "0" | "1" | "2" | "3" | "4" | "5" | "6" | "7" | "8" | "9";
 export type PadKey = Digit | "." | "," | "backspace" | "sign" | "clear";
@@ -40,6 +43,8 @@ export function NumberPad({ decimalSeparator, onKeyPress }: NumberPadProps): Rea
   const { textSecondary } = useColors();
   // Keypads read left to right in right-to-left languages too.
   const rowClass = useIsRightToLeft() ? "flex-row-reverse" : "flex-row";
+  const heightClass =
+    useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? "h-[38px]" : "h-[52px]";
   const labels: Partial<Record<PadKey, string>> = {
     backspace: t("numberPad.backspace"),
     sign: t("numberPad.sign"),
@@ -69,7 +74,9 @@ export function NumberPad({ decimalSeparator, onKeyPress }: NumberPadProps): Rea
               onPress={() => onKeyPress(key)}
               className={`p-[3px] ${key === "0" && decimalSeparator ? "grow basis-3/4" : "grow basis-1/4"}`}
             >
-              <View className="h-[52px] items-center justify-center rounded-control bg-surfaceMuted">
+              <View
+                className={`items-center justify-center rounded-control bg-surfaceMuted ${heightClass}`}
+              >
                 {renderFace(key)}
               </View>
             </Touchable>

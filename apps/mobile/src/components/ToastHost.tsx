@@ -11,6 +11,7 @@ import { useColors } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
+import { useIsCompact } from "./useIsCompact";
 
 const TOAST_DURATION_MS = 6000;
 /** A screen-reader user has to find Undo first. */
@@ -33,6 +34,7 @@ export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const { textInverse } = useColors();
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const isCompact = useIsCompact();
   useToastLifetime(toast);
   if (!toast) return null;
 
@@ -45,10 +47,12 @@ export function ToastHost(): ReactElement | null {
     >
       <View
         role="status"
-        className="min-h-14 w-full max-w-content flex-row items-center gap-3 self-center rounded-card bg-text px-4"
+        className="min-h-14 w-full max-w-content flex-row flex-wrap items-center justify-end gap-x-3 self-center rounded-card bg-text px-4"
       >
-        <Icon icon={kind === "error" ? CircleAlert : CircleCheck} color={textInverse} />
-        <View className="flex-1 py-2.5">
+        {!isCompact && (
+          <Icon icon={kind === "error" ? CircleAlert : CircleCheck} color={textInverse} />
+        )}
+        <View className="shrink grow basis-36 py-2.5">
           <AppText variant="label" weight="medium" tone="inverse">
             {message}
           </AppText>
@@ -65,7 +69,7 @@ export function ToastHost(): ReactElement | null {
               dismissToast();
               action.onPress();
             }}
-            className="-me-4 max-w-[45%] justify-center self-stretch px-4"
+            className="-me-4 min-h-11 justify-center self-stretch px-4"
           >
             <AppText variant="label" weight="semibold" tone="inverse">
               {action.label}

@@ -7,6 +7,7 @@ import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
 import { getCalendars, getLocales, Weekday } from "expo-localization";
 import { Appearance, AppState, I18nManager, Linking, Share } from "react-native";
 
+import type { AppServices } from "./appServices";
 import type { Device, DeviceLocale } from "./device";
 
 const RELOAD_REASON_KEY = "reloadReason";
@@ -59,11 +60,11 @@ export const expoDevice: Device = {
 };
 
 /** Hermes caches the time zone at start-up, so days would be wrong after travelling. */
-export function reloadOnTimeZoneChange(): void {
+export function reloadOnTimeZoneChange({ logError }: AppServices): void {
   const initialTimeZone = getCalendars()[0].timeZone;
   AppState.addEventListener("change", (state) => {
     if (state === "active" && getCalendars()[0].timeZone !== initialTimeZone) {
-      void reloadApp("Time zone changed");
+      reloadApp("Time zone changed").catch((error) => logError("reloadApp failed", error));
     }
   });
 }

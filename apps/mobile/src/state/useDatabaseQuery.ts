@@ -6,6 +6,7 @@ import {
 } from "@tanstack/react-query";
 
 import type { SqlExecutor } from "../db/database";
+import { runQuery } from "./runQuery";
 import { useServices } from "./servicesContext";
 
 /** Reads SQLite. `load` receives the time at which it runs, so `queryKey` must not contain it. */
@@ -14,6 +15,6 @@ export function useDatabaseQuery<Data>(
   load: (executor: SqlExecutor, now: number) => Promise<Data>,
   options?: Omit<UseQueryOptions<Data>, "queryKey" | "queryFn">,
 ): UseQueryResult<Data> {
-  const { database, clock } = useServices();
-  return useQuery({ queryKey, queryFn: () => load(database, clock.getTime()), ...options });
+  const services = useServices();
+  return useQuery({ queryKey, queryFn: () => runQuery(services, load), ...options });
 }

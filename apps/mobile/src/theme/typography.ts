@@ -4,7 +4,7 @@ import type { Language } from "@meantime/domain";
 export const TEXT_VARIANTS = {
   display: { fontSize: 56, lineHeight: 68, maxScale: 1 },
   headline: { fontSize: 36, lineHeight: 46, maxScale: 1.2 },
-  title: { fontSize: 28, lineHeight: 36, maxScale: 1.3 },
+  title: { fontSize: 28, lineHeight: 36, maxScale: 1.15 },
   heading: { fontSize: 22, lineHeight: 30, maxScale: 1.4 },
   figure: { fontSize: 20, lineHeight: 26, maxScale: 1.6 },
   body: { fontSize: 16, lineHeight: 22, maxScale: 2 },

@@ -3,8 +3,8 @@ import { splitRange, type TimeRange } from "@meantime/domain";
 import type { SqlExecutor } from "../db/database";
 import { aggregateTopicBuckets } from "../repositories/bucketRepository";
 
-/** `count` includes scheduled records. */
-export type CalendarDay = { count: number; isOnlyScheduled: boolean };
+/** `recordCount` includes scheduled records. */
+export type CalendarDay = { recordCount: number; isOnlyScheduled: boolean };
 
 /** The days of `month` that have records, by day start. */
 export async function loadCalendarMonth(
@@ -17,7 +17,7 @@ export async function loadCalendarMonth(
   const days = new Map<number, CalendarDay>();
   for (const { start, recordCount, scheduledCount } of buckets) {
     const count = recordCount + scheduledCount;
-    if (count > 0) days.set(start, { count, isOnlyScheduled: recordCount === 0 });
+    if (count > 0) days.set(start, { recordCount: count, isOnlyScheduled: recordCount === 0 });
   }
   return days;
 }

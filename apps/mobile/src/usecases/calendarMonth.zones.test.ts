@@ -22,8 +22,8 @@ it("counts records by local day across a clock change, within the month only", a
   );
 
   expect(days).toEqual({
-    28: { count: 2, isOnlyScheduled: false },
-    29: { count: 1, isOnlyScheduled: false },
+    28: { recordCount: 2, isOnlyScheduled: false },
+    29: { recordCount: 1, isOnlyScheduled: false },
   });
 });
 
@@ -31,7 +31,7 @@ it("counts scheduled records and marks a day that has no others", async () => {
   const times = ["2027-03-10 08:00", "2027-03-10 18:00", "2027-03-11 08:00"];
 
   expect(await loadMarch(times, "2027-03-10 12:00")).toEqual({
-    10: { count: 2, isOnlyScheduled: false },
-    11: { count: 1, isOnlyScheduled: true },
+    10: { recordCount: 2, isOnlyScheduled: false },
+    11: { recordCount: 1, isOnlyScheduled: true },
   });
 });

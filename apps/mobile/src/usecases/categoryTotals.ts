@@ -1,10 +1,4 @@
-import {
-  getBucketTotal,
-  hasValueField,
-  splitRange,
-  type TimeRange,
-  type Topic,
-} from "@meantime/domain";
+import { getBucketTotalOrCount, splitRange, type TimeRange, type Topic } from "@meantime/domain";
 
 import type { SqlExecutor } from "../db/database";
 import { aggregateBuckets } from "../repositories/bucketRepository";
@@ -28,7 +22,7 @@ export async function loadDailyTotals(
     topic,
     days: buckets.slice(index * days.length, (index + 1) * days.length).map((bucket) => ({
       dayStart: bucket.start,
-      total: hasValueField(topic) ? getBucketTotal(topic, bucket) : bucket.recordCount || null,
+      total: getBucketTotalOrCount(topic, bucket),
     })),
   }));
 }

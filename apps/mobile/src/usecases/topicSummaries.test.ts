@@ -33,6 +33,14 @@ it("leaves a scheduled record out of the last record and the total", async () =>
   expect(summary).toMatchObject({ lastRecord: { value: 1 }, dayTotal: 1 });
 });
 
+it("has no total for a topic that has become note-only", async () => {
+  const records = [buildRecord("2027-01-14 08:00", { value: 5 })];
+
+  const { dayTotal } = await summarizeRecords(records, buildTopic({ recordType: "note" }));
+
+  expect(dayTotal).toBeNull();
+});
+
 it("counts the reminder from a scheduled record", async () => {
   const topic = buildTopic({ reminderEnabled: true, reminderMinutes: 60 });
 

@@ -27,6 +27,8 @@ export type NumberFormatter = {
   formatValue(topic: TopicUnit, value: number): string;
   /** "+0.3 kg". */
   formatSignedValue(topic: TopicUnit, value: number): string;
+  /** A result of `getBucketTotal`, which is signed when the topic is cumulative. */
+  formatTotal(topic: TopicUnit & Pick<Topic, "cumulative">, total: number): string;
 };
 
 export function createNumberFormatter(language: Language, t: TFunction): NumberFormatter {
@@ -66,6 +68,8 @@ export function createNumberFormatter(language: Language, t: TFunction): NumberF
     formatSignedNumber: (value) => formatWithSign(value, "+"),
     formatPercent: (ratio) => percentFormat.format(ratio),
     formatUnit,
+    formatTotal: (topic, total) =>
+      appendUnit(formatWithSign(total, topic.cumulative ? "+" : ""), topic, total),
     formatValue: (topic, value) => appendUnit(formatWithSign(value, ""), topic, value),
     formatSignedValue: (topic, value) => appendUnit(formatWithSign(value, "+"), topic, value),
   };

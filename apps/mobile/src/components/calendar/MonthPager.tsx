@@ -1,7 +1,5 @@
 import { containsTime, getPeriodRange, splitRange } from "@meantime/domain";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,7 +7,7 @@ import { View } from "react-native";
 import { useFormatter, useSettings } from "../../state/settingsStore";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
-import { IconButton } from "../IconButton";
+import { PagingButtons } from "../PagingButtons";
 import { Touchable } from "../Touchable";
 
 type MonthPagerProps = {
@@ -99,17 +97,10 @@ export function MonthPager({
         </Touchable>
         <View className="flex-row items-center">
           {accessory}
-          <IconButton
-            icon={ChevronLeft}
-            label={t(isYearVisible ? "monthGrid.previousYear" : "monthGrid.previousMonth")}
-            onPress={() => movePage(-1)}
-            isDirectional
-          />
-          <IconButton
-            icon={ChevronRight}
-            label={t(isYearVisible ? "monthGrid.nextYear" : "monthGrid.nextMonth")}
-            onPress={() => movePage(1)}
-            isDirectional
+          <PagingButtons
+            previousLabel={t(isYearVisible ? "monthGrid.previousYear" : "monthGrid.previousMonth")}
+            nextLabel={t(isYearVisible ? "monthGrid.nextYear" : "monthGrid.nextMonth")}
+            onMove={movePage}
           />
         </View>
       </View>

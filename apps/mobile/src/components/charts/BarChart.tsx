@@ -6,7 +6,7 @@ import { useFormatter } from "../../state/settingsStore";
 import { AppText } from "../AppText";
 import { BarMarks } from "./BarMarks";
 import { ChartFrame } from "./ChartFrame";
-import { estimateTextWidth } from "./chartLayout";
+import { estimateAxisLabelWidth } from "./chartLayout";
 import type { ChartProps, Plot } from "./chartTypes";
 import { useChartWidth } from "./useChartWidth";
 
@@ -49,7 +49,7 @@ export function BarChart(chart: ChartProps): ReactElement {
     values.length <= MAX_LABELLED_BAR_COUNT &&
     highest > 0 &&
     Math.min(...values) >= 0 &&
-    estimateTextWidth(values.map(formatNumber), fontScale) <= width / values.length;
+    estimateAxisLabelWidth(values.map(formatNumber), fontScale) <= width / values.length;
   const scale = hasValueLabels
     ? { min: 0, max: highest, ticks: [] }
     : getAxisScale(values, { includesZero: true, quantity: chart.quantity });

@@ -6,7 +6,7 @@ import { useIsRightToLeft } from "../../theme/useTheme";
 import { listTicks, PointAxis, TICK_GAP, ValueAxis } from "./ChartAxes";
 import { ChartReadout } from "./ChartReadout";
 import { ChartTargets } from "./ChartTargets";
-import { estimateTextWidth, layOutAxisLabels } from "./chartLayout";
+import { estimateAxisLabelWidth, layOutAxisLabels } from "./chartLayout";
 import type { ChartProps, Plot } from "./chartTypes";
 import { useChartText } from "./useChartText";
 
@@ -40,7 +40,8 @@ export function ChartFrame({ chart, width, scale, renderMarks }: ChartFrameProps
 
   const ticks = listTicks(scale, isCompact, formatTick);
   const tickTexts = ticks.map((tick) => tick.text);
-  const tickWidth = ticks.length === 0 ? 0 : estimateTextWidth(tickTexts, fontScale) + TICK_GAP;
+  const tickWidth =
+    ticks.length === 0 ? 0 : estimateAxisLabelWidth(tickTexts, fontScale) + TICK_GAP;
   const plotWidth = width - tickWidth;
   const height = isCompact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
   const columnWidth = plotWidth / points.length;

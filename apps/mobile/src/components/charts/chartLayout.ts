@@ -8,7 +8,7 @@ const FIRST_FULL_WIDTH_CODE_POINT = 0x2e80;
 export type AxisLabel = { index: number; text: string; offset: number; width: number };
 
 /** An upper estimate of the width of the widest of `texts` in the "axis" variant. */
-export function estimateTextWidth(texts: string[], fontScale: number): number {
+export function estimateAxisLabelWidth(texts: string[], fontScale: number): number {
   const { fontSize, maxScale } = TEXT_VARIANTS.axis;
   const getEmWidth = (character: string): number => {
     if (/[\s.,:]/.test(character)) return 0.3;
@@ -33,7 +33,7 @@ export function layOutAxisLabels(
   { plotWidth, fontScale, anchor }: LabelOptions,
 ): AxisLabel[] {
   const slotWidth = plotWidth / texts.length;
-  const width = Math.min(estimateTextWidth(texts, fontScale), plotWidth);
+  const width = Math.min(estimateAxisLabelWidth(texts, fontScale), plotWidth);
   // A label at either end moves inwards by its overhang, towards its neighbour.
   const overhang = Math.max(0, width - slotWidth);
   const minStride = Math.ceil(

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useColors } from "../../theme/useTheme";
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
+import { useIsCompact } from "../useIsCompact";
 
 type SheetHeaderProps = {
   title: string;
@@ -17,15 +18,16 @@ type SheetHeaderProps = {
 export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { surfaceMuted } = useColors();
+  const isCompact = useIsCompact();
   return (
     <View className="flex-row items-center gap-3">
-      {leading}
+      {!isCompact && leading}
       <View className="flex-1">
         <AppText role="heading" variant="figure" weight="semibold" numberOfLines={2}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" tone="secondary" numberOfLines={2}>
+          <AppText variant="caption" tone="secondary" numberOfLines={3}>
             {subtitle}
           </AppText>
         )}

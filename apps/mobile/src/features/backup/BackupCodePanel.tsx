@@ -9,16 +9,16 @@ import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/IconButton";
 import { useServices } from "../../state/servicesContext";
 import { showToast } from "../../state/toastStore";
-import { useWriteAction } from "../../state/useWriteAction";
+import { useSystemAction } from "../../state/useSystemAction";
 import { useIsRightToLeft } from "../../theme/useTheme";
 
 /** Keeps the groups in order in a right-to-left layout when the code starts with digits. */
 const LEFT_TO_RIGHT_MARK = "\u200e";
 
 export function BackupCodePanel({ code }: { code: string }): ReactElement {
-  const { t } = useTranslation("backup");
+  const { t } = useTranslation(["backup", "common"]);
   const { device } = useServices();
-  const runAction = useWriteAction();
+  const runAction = useSystemAction(t("common:errors.crashTitle"));
   const formattedCode = formatBackupCode(code);
   const displayedCode = useIsRightToLeft() ? LEFT_TO_RIGHT_MARK + formattedCode : formattedCode;
 

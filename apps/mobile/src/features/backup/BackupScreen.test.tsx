@@ -169,13 +169,14 @@ it("offers to delete the cloud copy when cloud backup is switched off", async ()
   expect(phone.backupClient.backups.size).toBe(0);
 });
 
-it("copies and shares the code in groups", async () => {
+it.each([
+  ["Copy code", "copiedTexts"],
+  ["Share code", "sharedTexts"],
+])("passes the code in groups to the system for %s", async (label, recordedTexts) => {
   const { phone, code } = await createBackedUpPhone();
   await launchApp(phone, BACKUP_URL);
 
-  await pressControl("Copy code");
-  await pressControl("Share code");
+  await pressControl(label);
 
-  const expectedTexts = [formatBackupCode(code)];
-  expect(phone.device).toMatchObject({ copiedTexts: expectedTexts, sharedTexts: expectedTexts });
+  expect(phone.device[recordedTexts]).toEqual([formatBackupCode(code)]);
 });

@@ -1,4 +1,4 @@
-import { parseBackupCode } from "@meantime/domain";
+import { BackupError, parseBackupCode } from "@meantime/domain";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,6 +27,9 @@ export function CloudRestoreSheet({ onFound, onClose }: CloudRestoreSheetProps):
   const [isCodeInvalid, setIsCodeInvalid] = useState(false);
   const download = useMutation({
     mutationFn: (code: string) => prepareCloudRestore(services, code),
+    onError(error) {
+      if (!(error instanceof BackupError)) services.logError("prepareCloudRestore failed", error);
+    },
     // The cache would otherwise keep every downloaded record in memory.
     gcTime: 0,
   });

@@ -12,6 +12,7 @@ import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { SwitchIndicator } from "../../components/rows/SwitchRow";
 import { Touchable } from "../../components/Touchable";
+import { useIsCompact } from "../../components/useIsCompact";
 import { useNow } from "../../state/clockStore";
 import { useCloudUploadStore } from "../../state/cloudUploadStore";
 import { useFormatter } from "../../state/settingsStore";
@@ -41,6 +42,7 @@ export function CloudSwitchRow({ state, disabled, onPress }: CloudSwitchRowProps
   const { t } = useTranslation("backup");
   const { formatDayAndTime } = useFormatter();
   const now = useNow();
+  const isCompact = useIsCompact();
   const status = getDisplayedStatus(state, useCloudUploadStore().isUploading);
   const { icon, colorName } = STATUS_STYLES[status];
   const palette = useTopicPalette(getStoredColor(colorName));
@@ -62,12 +64,14 @@ export function CloudSwitchRow({ state, disabled, onPress }: CloudSwitchRowProps
       onPress={onPress}
       className="flex-row items-center gap-3"
     >
-      <View
-        className="size-11 items-center justify-center rounded-full"
-        style={{ backgroundColor: palette.tint }}
-      >
-        <Icon icon={icon} color={palette.solid} />
-      </View>
+      {!isCompact && (
+        <View
+          className="size-11 items-center justify-center rounded-full"
+          style={{ backgroundColor: palette.tint }}
+        >
+          <Icon icon={icon} color={palette.solid} />
+        </View>
+      )}
       <View className="flex-1">
         <AppText weight="semibold">{t("cloud.title")}</AppText>
         {lines.map((line) => (

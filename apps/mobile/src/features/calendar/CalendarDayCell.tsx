@@ -35,7 +35,7 @@ function DayCount({ day, color }: { day: CalendarDay; color: string }): ReactEle
         style={{ borderColor: color, backgroundColor: day.isOnlyScheduled ? "transparent" : color }}
       />
       <AppText variant="axis" weight="semibold" color={color}>
-        {day.count > MAX_VISIBLE_COUNT ? `${MAX_VISIBLE_COUNT}+` : day.count}
+        {day.recordCount > MAX_VISIBLE_COUNT ? `${MAX_VISIBLE_COUNT}+` : day.recordCount}
       </AppText>
     </View>
   );
@@ -55,7 +55,7 @@ export function CalendarDayCell({
   const { surface, text, textInverse, textSecondary } = useColors();
   const { solid } = useTopicPalette(topicColor);
   const opacity = day
-    ? MIN_TINT_OPACITY + ((MAX_TINT_OPACITY - MIN_TINT_OPACITY) * day.count) / maxCount
+    ? MIN_TINT_OPACITY + ((MAX_TINT_OPACITY - MIN_TINT_OPACITY) * day.recordCount) / maxCount
     : 0;
   const backgroundColor = isSelected ? solid : blendColors(solid, surface, opacity);
   const unselectedColor = day || isToday ? text : textSecondary;
@@ -65,7 +65,7 @@ export function CalendarDayCell({
       aria-label={joinFacts([
         isToday && t("date.today"),
         formatter.formatDate(dayStart, "longDay"),
-        day && t("logCount", { count: day.count }),
+        day && t("logCount", { count: day.recordCount }),
         day?.isOnlyScheduled && t("records:timeline.scheduled"),
       ])}
       aria-selected={isSelected}

@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { QueryView } from "../../components/QueryView";
 import { useClockStore } from "../../state/clockStore";
-import { DayHeading } from "../timeline/DayHeader";
+import { DayHeading } from "../timeline/DayHeading";
 import { TimelineList } from "../timeline/TimelineList";
 import { hasTimelineRecords } from "../timeline/timelineItems";
 import { useTimelinePages } from "../timeline/useTimelinePages";

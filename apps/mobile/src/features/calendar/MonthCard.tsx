@@ -34,7 +34,7 @@ export function MonthCard({
   const query = useDatabaseQuery(["calendarMonth", topic.id, month], (executor, now) =>
     loadCalendarMonth(executor, topic.id, month, now),
   );
-  const maxCount = Math.max(1, ...Array.from(query.data?.values() ?? [], (day) => day.count));
+  const maxCount = Math.max(1, ...Array.from(query.data?.values() ?? [], (day) => day.recordCount));
 
   function selectMonth(monthStart: number): void {
     const isCurrentMonth = monthStart === getPeriodRange("month", today, weekStart).start;

@@ -1,7 +1,5 @@
 import { getDayStart, getPeriodRange, type Topic } from "@meantime/domain";
 import { keepPreviousData } from "@tanstack/react-query";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,7 +7,7 @@ import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { IconButton } from "../../components/IconButton";
+import { PagingButtons } from "../../components/PagingButtons";
 import { QueryView } from "../../components/QueryView";
 import { useClockStore } from "../../state/clockStore";
 import { useFormatter, useSettings } from "../../state/settingsStore";
@@ -47,8 +45,8 @@ export function DailyTotalsCard({
 
   return (
     <Card className="px-4">
-      <View className="-me-2 flex-row items-center py-2">
-        <View className="flex-1">
+      <View className="-me-2 flex-row flex-wrap items-center justify-end py-2">
+        <View className="shrink grow">
           <AppText role="heading" weight="semibold">
             {t("chart.title")}
           </AppText>
@@ -56,18 +54,11 @@ export function DailyTotalsCard({
             {formatter.formatDayRange(week, today)}
           </AppText>
         </View>
-        <IconButton
-          icon={ChevronLeft}
-          label={t("chart.previousWeek")}
-          onPress={() => onChangeView({ ...view, weekOffset: view.weekOffset - 1 })}
-          isDirectional
-        />
-        <IconButton
-          icon={ChevronRight}
-          label={t("chart.nextWeek")}
-          onPress={() => onChangeView({ ...view, weekOffset: view.weekOffset + 1 })}
-          disabled={view.weekOffset === 0}
-          isDirectional
+        <PagingButtons
+          previousLabel={t("chart.previousWeek")}
+          nextLabel={t("chart.nextWeek")}
+          isLastPage={view.weekOffset === 0}
+          onMove={(offset) => onChangeView({ ...view, weekOffset: view.weekOffset + offset })}
         />
       </View>
       <QueryView query={query}>

@@ -25,7 +25,7 @@ export function TopicTotalsChart({ topic, days }: TopicDailyTotals): ReactElemen
 
   function formatTotal(total: number): string {
     if (!hasValueField(topic)) return t("common:logCount", { count: total });
-    return (topic.cumulative ? formatter.formatSignedValue : formatter.formatValue)(topic, total);
+    return formatter.formatTotal(topic, total);
   }
 
   const summary =

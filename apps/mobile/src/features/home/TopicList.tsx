@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
+import { LinearGradient } from "expo-linear-gradient";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useMemo } from "react";
@@ -9,12 +10,21 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "../../components/Button";
 import { SectionHeader } from "../../components/SectionHeader";
+import { useColors } from "../../theme/useTheme";
 import type { TopicSection, TopicSummary } from "../../usecases/topicSummaries";
 import { TopicCard } from "./TopicCard";
 
-/** The floating button and a toast above it. */
+/** The height that the floating button covers. */
 const BOTTOM_CLEARANCE = 96;
 const FLOATING_SHADOW = { boxShadow: "0 6px 16px rgba(0, 0, 0, 0.22)" };
+/** Fades the cards out behind the floating button. */
+const FADE_STYLE = {
+  position: "absolute",
+  left: 0,
+  right: 0,
+  bottom: 0,
+  pointerEvents: "none",
+} as const;
 
 type ListItem =
   | { type: "header"; key: string; categoryName: string | undefined }
@@ -41,6 +51,7 @@ export function TopicList({ sections }: { sections: TopicSection[] }): ReactElem
   const { t } = useTranslation("topics");
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
+  const { background } = useColors();
   const items = useMemo(() => sections.flatMap(toListItems), [sections]);
   const canReorder = sections.some((section) => section.summaries.length > 1);
 
@@ -63,6 +74,11 @@ export function TopicList({ sections }: { sections: TopicSection[] }): ReactElem
             />
           ) : null
         }
+      />
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        locations={[0, 0.7]}
+        style={[FADE_STYLE, { height: bottom + BOTTOM_CLEARANCE }]}
       />
       <View
         className="absolute max-w-[90%] self-center rounded-full bg-background"

@@ -1,4 +1,4 @@
-import { getReminderProgress, hasValueField, MINUTE_MS } from "@meantime/domain";
+import { getOverdueDuration, getReminderProgress, hasValueField } from "@meantime/domain";
 import { joinFacts } from "@meantime/i18n";
 import { useTranslation } from "react-i18next";
 
@@ -47,8 +47,7 @@ export function useTopicCard({
   }
 
   const elapsedMs = now - lastRecord.loggedAt;
-  const overdueMs = now - (reminderDueAt ?? now);
-  const isOverdue = overdueMs >= MINUTE_MS;
+  const overdueMs = getOverdueDuration(reminderDueAt, now);
   const detail = joinFacts([
     lastRecord.value === null ? lastRecord.note : formatter.formatValue(topic, lastRecord.value),
     dayTotal !== null && describeDayTotal(dayTotal),
@@ -57,14 +56,16 @@ export function useTopicCard({
   return {
     timeSince: formatter.formatDuration(elapsedMs),
     detail,
-    overdue: isOverdue
-      ? t("home.overdue", { duration: formatter.formatDuration(overdueMs) })
-      : null,
+    overdue:
+      overdueMs !== null
+        ? t("home.overdue", { duration: formatter.formatDuration(overdueMs) })
+        : null,
     reminderProgress,
     spokenSummary: joinFacts([
       t("common:ago", { duration: formatter.formatSpokenDuration(elapsedMs) }),
       detail,
-      isOverdue && t("home.overdue", { duration: formatter.formatSpokenDuration(overdueMs) }),
+      overdueMs !== null &&
+        t("home.overdue", { duration: formatter.formatSpokenDuration(overdueMs) }),
     ]),
   };
 }

@@ -56,14 +56,14 @@ export function DateTimePicker({ value, onChange, onClose }: DateTimePickerProps
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   useBackButton(onClose);
 
-  function finishWith(time: number | null): void {
+  function submitTime(time: number | null): void {
     onChange(time);
     onClose();
   }
 
   function confirmDraft(): void {
     if (draft.time === null) setIsErrorVisible(true);
-    else finishWith(draft.isUnchanged ? value : draft.time);
+    else submitTime(draft.isUnchanged ? value : draft.time);
   }
 
   return (
@@ -75,7 +75,7 @@ export function DateTimePicker({ value, onChange, onClose }: DateTimePickerProps
           <Button
             label={t("timePicker.now")}
             variant="muted"
-            onPress={() => finishWith(null)}
+            onPress={() => submitTime(null)}
             className="grow"
           />
           <Button label={t("common:actions.done")} onPress={confirmDraft} className="grow-[4]" />

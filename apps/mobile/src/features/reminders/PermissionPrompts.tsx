@@ -4,19 +4,19 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog } from "../../components/Dialog";
 import { useServices } from "../../state/servicesContext";
+import { useSystemAction } from "../../state/useSystemAction";
 import {
   findDuePrompt,
   markPromptShown,
   requestNotificationPermission,
 } from "../../usecases/reminders/reminderPermissions";
 import { PERMISSION_QUERY_KEY } from "./useNotificationPermission";
-import { useSystemAction } from "./useSystemAction";
 
 /** Asks once for each permission that a saved reminder lacks, also when a backup restored it. */
 export function PermissionPrompts(): ReactElement | null {
   const { t } = useTranslation("reminders");
   const services = useServices();
-  const runSystemAction = useSystemAction();
+  const runSystemAction = useSystemAction(t("systemError"));
   const [isDismissed, setIsDismissed] = useState(false);
   const { data: prompt } = useQuery({
     queryKey: [PERMISSION_QUERY_KEY, "duePrompt"],

@@ -7,13 +7,13 @@ import { LinkRow } from "../../components/rows/LinkRow";
 import { RowGroup } from "../../components/rows/RowGroup";
 import { SectionHeader } from "../../components/SectionHeader";
 import { useServices } from "../../state/servicesContext";
+import { useSystemAction } from "../../state/useSystemAction";
 import { useNotificationPermission } from "./useNotificationPermission";
-import { useSystemAction } from "./useSystemAction";
 
 export function ReminderSettingsSection(): ReactElement {
   const { t } = useTranslation("reminders");
   const { reminderScheduler } = useServices();
-  const runSystemAction = useSystemAction();
+  const runSystemAction = useSystemAction(t("systemError"));
   const { status, isRefused, requestPermission, openSettings } = useNotificationPermission();
   const displayedStatus = isRefused ? "denied" : status;
 

@@ -36,8 +36,6 @@ it("acceptance check 8: a 1-minute reminder arrives with the custom text", async
   await pressControl("Remind me", "switch");
   await pressControl("After");
   await pressControl("Clear");
-  await pressControl("Done");
-  expect(screen.getByText("Choose between 1 minute and 30 days")).toBeOnTheScreen();
   await pressControl("Minutes", "tab");
   await pressControl("1");
   await pressControl("Done");
@@ -51,6 +49,16 @@ it("acceptance check 8: a 1-minute reminder arrives with the custom text", async
   expect(reminderScheduler.getDeliveredReminders()).toMatchObject([
     { title: "Water", body: "Drink up" },
   ]);
+});
+
+it("refuses an interval of zero", async () => {
+  await openEditor({ topic: { reminderEnabled: true } });
+
+  await pressControl("After");
+  await pressControl("Clear");
+  await pressControl("Done");
+
+  expect(screen.getByText("Choose between 1 minute and 30 days")).toBeOnTheScreen();
 });
 
 it("refuses a text of 121 characters until the reminder is switched off", async () => {
@@ -68,11 +76,17 @@ it("refuses a text of 121 characters until the reminder is switched off", async 
   });
 });
 
-it("disables the toggle while permission is denied, and reads it again on foreground", async () => {
+it("disables the toggle and links to the system settings while permission is denied", async () => {
   const { reminderScheduler } = await openEditor({ permissionStatus: "denied" });
-  expect(getToggle()).toBeDisabled();
+
   await pressControl("Open settings");
+
+  expect(getToggle()).toBeDisabled();
   expect(reminderScheduler.calls).toEqual(["openNotificationSettings"]);
+});
+
+it("reads the permission again on foreground", async () => {
+  const { reminderScheduler } = await openEditor({ permissionStatus: "denied" });
 
   reminderScheduler.permissionStatus = "granted";
   await returnToForeground();
@@ -119,21 +133,25 @@ it("asks for both permissions for a restored reminder, and reschedules on return
   expect(screen.queryByText("Get reminders on time")).toBeNull();
 });
 
-it("shows the permission in Settings and links to both system pages", async () => {
+it("shows the permission in Settings", async () => {
+  await launchApp(await createServices({ permissionStatus: "denied" }), "meantime://settings");
+
+  expect(screen.getByText("Not allowed")).toBeOnTheScreen();
+});
+
+it.each([
+  ["Notifications", "openNotificationSettings"],
+  ["Get reminders on time", "openExactAlarmSettings"],
+])("opens the system page for the Settings row %s", async (label, expectedCall) => {
   const services = await createServices({
     permissionStatus: "denied",
     needsExactAlarmPermission: true,
   });
   await launchApp(services, "meantime://settings");
 
-  await pressControl("Notifications");
-  await pressControl("Get reminders on time");
+  await pressControl(label);
 
-  expect(screen.getByText("Not allowed")).toBeOnTheScreen();
-  expect(services.reminderScheduler.calls).toEqual([
-    "openNotificationSettings",
-    "openExactAlarmSettings",
-  ]);
+  expect(services.reminderScheduler.calls).toEqual([expectedCall]);
 });
 
 it("opens Add Record when a reminder is tapped", async () => {

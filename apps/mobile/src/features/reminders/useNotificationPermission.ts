@@ -1,10 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { PermissionStatus } from "../../platform/reminderScheduler";
 import { useServices } from "../../state/servicesContext";
+import { useSystemAction } from "../../state/useSystemAction";
 import { requestNotificationPermission } from "../../usecases/reminders/reminderPermissions";
-import { useSystemAction } from "./useSystemAction";
 
 /** The prefix of every query that reads a permission. ReminderLifecycle refetches them. */
 export const PERMISSION_QUERY_KEY = "reminderPermissions";
@@ -21,7 +22,8 @@ type NotificationPermission = {
 export function useNotificationPermission(): NotificationPermission {
   const services = useServices();
   const { reminderScheduler } = services;
-  const runSystemAction = useSystemAction();
+  const { t } = useTranslation("reminders");
+  const runSystemAction = useSystemAction(t("systemError"));
   const [hasRequestFailed, setHasRequestFailed] = useState(false);
   const { data: status } = useQuery({
     queryKey: [PERMISSION_QUERY_KEY, "status"],

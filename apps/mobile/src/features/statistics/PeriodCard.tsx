@@ -8,15 +8,13 @@ import {
   type Topic,
 } from "@meantime/domain";
 import { joinFacts } from "@meantime/i18n";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
-import { IconButton } from "../../components/IconButton";
+import { PagingButtons } from "../../components/PagingButtons";
 import { useNow } from "../../state/clockStore";
 import { useFormatter } from "../../state/settingsStore";
 import { formatBucketLabel, formatRangeName } from "./bucketText";
@@ -66,19 +64,12 @@ export function PeriodCard({ topic, metric, period, onMove }: PeriodCardProps): 
         >
           {title}
         </AppText>
-        <IconButton
-          icon={ChevronLeft}
-          label={t("period.previous")}
-          onPress={() => onMove(-1)}
-          disabled={total.start <= (firstLoggedAt ?? now)}
-          isDirectional
-        />
-        <IconButton
-          icon={ChevronRight}
-          label={t("period.next")}
-          onPress={() => onMove(1)}
-          disabled={isCurrent}
-          isDirectional
+        <PagingButtons
+          previousLabel={t("period.previous")}
+          nextLabel={t("period.next")}
+          isFirstPage={total.start <= (firstLoggedAt ?? now)}
+          isLastPage={isCurrent}
+          onMove={onMove}
         />
       </View>
       <PeriodHeadline

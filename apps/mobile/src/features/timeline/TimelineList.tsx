@@ -3,7 +3,7 @@ import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { DayHeader } from "./DayHeader";
+import { DayTotalsHeading } from "./DayHeading";
 import { RecordRow } from "./RecordRow";
 import { buildTimelineItems, type TimelineItem } from "./timelineItems";
 import type { TimelineQuery } from "./useTimelinePages";
@@ -50,7 +50,7 @@ export function TimelineList({
 
   function renderItem({ item }: { item: TimelineItem }): ReactElement | null {
     if (item.type === "start") return header;
-    if (item.type === "day") return <DayHeader day={item.day} topic={onlyTopic} />;
+    if (item.type === "day") return <DayTotalsHeading day={item.day} topic={onlyTopic} />;
     const topic = topics.find(({ id }) => id === item.record.topicId);
     if (!topic) return null;
     return (

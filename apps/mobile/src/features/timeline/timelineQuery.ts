@@ -9,6 +9,7 @@ import {
 import type { AppServices } from "../../platform/appServices";
 import type { RecordKey } from "../../repositories/timelineRepository";
 import { queryClient } from "../../state/queryClient";
+import { runQuery } from "../../state/runQuery";
 import {
   loadTimelinePage,
   type TimelinePage,
@@ -37,14 +38,15 @@ type TimelineQueryOptions = InfiniteQueryObserverOptions<
 
 /** `listId` keeps lists of the same scope apart, since each holds the pages near its viewport. */
 export function createTimelineQueryOptions(
-  { database, clock }: AppServices,
+  services: AppServices,
   listId: string,
   scope: TimelineScope,
   anchor: RecordKey | null,
 ): TimelineQueryOptions {
   return {
     queryKey: ["timeline", listId, scope, anchor],
-    queryFn: ({ pageParam }) => loadTimelinePage(database, scope, pageParam, clock.getTime()),
+    queryFn: ({ pageParam }) =>
+      runQuery(services, (executor, now) => loadTimelinePage(executor, scope, pageParam, now)),
     initialPageParam: anchor && { direction: "around", key: anchor },
     getNextPageParam: (page) => page.olderCursor,
     getPreviousPageParam: (page) => page.newerCursor,

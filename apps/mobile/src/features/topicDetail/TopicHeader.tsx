@@ -1,4 +1,4 @@
-import { countDaysBetween } from "@meantime/domain";
+import { countDaysBetween, getOverdueDuration } from "@meantime/domain";
 import { joinFacts } from "@meantime/i18n";
 import { useNavigation } from "@react-navigation/native";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/IconButton";
 import { TopicIcon } from "../../components/TopicIcon";
+import { useIsCompact } from "../../components/useIsCompact";
 import { useNow } from "../../state/clockStore";
 import { useFormatter } from "../../state/settingsStore";
 import { useColors, useTopicPalette } from "../../theme/useTheme";
@@ -23,7 +24,9 @@ function useSubtitle({ lastRecord, reminderDueAt }: TopicSummary): string {
   const { status: permissionStatus = "granted" } = useNotificationPermission();
 
   function describeReminder(dueAt: number): string {
-    if (dueAt <= now) return t("home.overdue", { duration: formatter.formatDuration(now - dueAt) });
+    const overdueMs = getOverdueDuration(dueAt, now);
+    if (overdueMs !== null)
+      return t("home.overdue", { duration: formatter.formatDuration(overdueMs) });
     if (permissionStatus !== "granted") return t("reminders:editor.blockedTitle");
     return countDaysBetween(now, dueAt) === 0
       ? t("detail.reminderAt", { time: formatter.formatTime(dueAt) })
@@ -42,16 +45,17 @@ export function TopicHeader({ summary }: { summary: TopicSummary }): ReactElemen
   const { t } = useTranslation("topics");
   const navigation = useNavigation();
   const { topic } = summary;
+  const isCompact = useIsCompact();
   const { textInverse } = useColors();
   const { solid } = useTopicPalette(topic.color);
   return (
     <>
-      <TopicIcon topic={topic} size={40} />
+      {!isCompact && <TopicIcon topic={topic} size={40} />}
       <View className="flex-1 ps-1.5">
-        <AppText role="heading" variant="figure" weight="semibold" numberOfLines={1}>
+        <AppText role="heading" variant="figure" weight="semibold" numberOfLines={2}>
           {topic.name}
         </AppText>
-        <AppText variant="axis" tone="secondary" numberOfLines={2}>
+        <AppText variant="axis" tone="secondary" numberOfLines={3}>
           {useSubtitle(summary)}
         </AppText>
       </View>

@@ -1,7 +1,6 @@
 import {
   type Bucket,
-  getBucketTotal,
-  hasValueField,
+  getBucketTotalOrCount,
   type LogRecord,
   type TimeRange,
   type Topic,
@@ -35,8 +34,7 @@ export type WidgetIdentity = Pick<WidgetConfig, "widgetId" | "kind">;
 
 function toPeriodTotal(topic: Topic, bucket: Bucket): PeriodTotal {
   const { start, end, recordCount } = bucket;
-  const total = hasValueField(topic) ? getBucketTotal(topic, bucket) : recordCount || null;
-  return { start, end, recordCount, total };
+  return { start, end, recordCount, total: getBucketTotalOrCount(topic, bucket) };
 }
 
 export async function loadWidgetContent(

@@ -9,7 +9,7 @@ import { describeLastLog } from "../widgetTexts";
 import { createLinkProps, WidgetCard, WidgetColumn } from "./WidgetLayout";
 import { WidgetFigure, WidgetText } from "./WidgetText";
 import { WidgetTopicHeader } from "./WidgetTopicHeader";
-import { fitFontSize, type WidgetContext } from "./widgetContext";
+import { fitWidgetFontSize, type WidgetContext } from "./widgetContext";
 
 const COMPACT_BELOW_HEIGHT = 150;
 const HORIZONTAL_PADDING = 14;
@@ -80,14 +80,14 @@ export function LastLogWidget({
         <WidgetText
           context={context}
           text={texts.timeSince}
-          fontSize={fitFontSize(texts.timeSince, contentWidth, isCompact ? 13 : 15)}
+          fontSize={fitWidgetFontSize(texts.timeSince, contentWidth, isCompact ? 13 : 15)}
           weight="semibold"
           color={solid}
         />
         <WidgetText
           context={context}
           text={texts.loggedAt}
-          fontSize={fitFontSize(texts.loggedAt, contentWidth, isCompact ? 12 : 13)}
+          fontSize={fitWidgetFontSize(texts.loggedAt, contentWidth, isCompact ? 12 : 13)}
         />
       </WidgetColumn>
     </WidgetCard>

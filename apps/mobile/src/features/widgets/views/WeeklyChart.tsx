@@ -7,7 +7,12 @@ import { getTopicPalette } from "../../../theme/topicColors";
 import type { WeeklyContent } from "../../../usecases/widgets/widgetContent";
 import { WidgetRow } from "./WidgetLayout";
 import { WidgetText } from "./WidgetText";
-import { estimateTextWidth, fitFontSize, toHexColor, type WidgetContext } from "./widgetContext";
+import {
+  estimateWidgetTextWidth,
+  fitWidgetFontSize,
+  toHexColor,
+  type WidgetContext,
+} from "./widgetContext";
 
 /** Heights are layout weights, which Android truncates to integers. */
 const WEIGHT_SCALE = 1000;
@@ -36,9 +41,11 @@ export function WeeklyChart({
   const palette = getTopicPalette(topic.color, context.scheme);
   const columnWidth = width / days.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.62);
-  const fontSize = Math.min(...dayLabels.map((label) => fitFontSize(label, columnWidth, 12)));
+  const fontSize = Math.min(...dayLabels.map((label) => fitWidgetFontSize(label, columnWidth, 12)));
   // A truncated number would read as a different one.
-  const hasLabels = dayLabels.every((label) => estimateTextWidth(label, fontSize) <= columnWidth);
+  const hasLabels = dayLabels.every(
+    (label) => estimateWidgetTextWidth(label, fontSize) <= columnWidth,
+  );
 
   const totals = days.map((day) => day.total ?? 0);
   const largestMagnitude = Math.max(...totals.map(Math.abs)) || 1;

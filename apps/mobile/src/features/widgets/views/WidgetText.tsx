@@ -6,7 +6,12 @@ import { COLORS } from "../../../theme/colors";
 import { type FontWeight, getFontStyle } from "../../../theme/typography";
 import type { Figure } from "../widgetTexts";
 import { WidgetRow } from "./WidgetLayout";
-import { estimateTextWidth, fitFontSize, toHexColor, type WidgetContext } from "./widgetContext";
+import {
+  estimateWidgetTextWidth,
+  fitWidgetFontSize,
+  toHexColor,
+  type WidgetContext,
+} from "./widgetContext";
 
 type WidgetTextProps = {
   context: WidgetContext;
@@ -63,15 +68,16 @@ export function WidgetFigure({
   maxWidth,
   maxFontSize,
 }: WidgetFigureProps): ReactElement {
-  const unitFontSize = fitFontSize(unit, maxWidth * 0.45, maxFontSize > 24 ? 16 : 13);
-  const widthBesideUnit = maxWidth - FIGURE_GAP - estimateTextWidth(unit, unitFontSize);
-  const hasUnit = unit !== "" && estimateTextWidth(number, MIN_NUMBER_FONT_SIZE) <= widthBesideUnit;
+  const unitFontSize = fitWidgetFontSize(unit, maxWidth * 0.45, maxFontSize > 24 ? 16 : 13);
+  const widthBesideUnit = maxWidth - FIGURE_GAP - estimateWidgetTextWidth(unit, unitFontSize);
+  const hasUnit =
+    unit !== "" && estimateWidgetTextWidth(number, MIN_NUMBER_FONT_SIZE) <= widthBesideUnit;
   return (
     <WidgetRow context={context} style={{ flexGap: FIGURE_GAP }}>
       <WidgetText
         context={context}
         text={number}
-        fontSize={fitFontSize(number, hasUnit ? widthBesideUnit : maxWidth, maxFontSize)}
+        fontSize={fitWidgetFontSize(number, hasUnit ? widthBesideUnit : maxWidth, maxFontSize)}
         weight="semibold"
         color={COLORS[context.scheme].text}
       />

@@ -18,12 +18,13 @@ export function toHexColor(color: string): HexColor {
 const CHARACTER_WIDTH_EM = 0.56;
 const MIN_FONT_SIZE = 9;
 
-export function estimateTextWidth(text: string, fontSize: number): number {
-  return text.length * fontSize * CHARACTER_WIDTH_EM;
+export function estimateWidgetTextWidth(text: string, fontSize: number): number {
+  // A character of a CJK script is about as wide as two others.
+  return text.replace(/[\u2e80-\uffff]/g, "  ").length * fontSize * CHARACTER_WIDTH_EM;
 }
 
 /** The largest size up to `maxFontSize` at which `text` is expected to fit `width`. */
-export function fitFontSize(text: string, width: number, maxFontSize: number): number {
-  const fittingSize = Math.floor(width / estimateTextWidth(text, 1));
+export function fitWidgetFontSize(text: string, width: number, maxFontSize: number): number {
+  const fittingSize = Math.floor(width / estimateWidgetTextWidth(text, 1));
   return Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, fittingSize));
 }

@@ -28,13 +28,13 @@ export function DayHeading({ dayStart, summary }: DayHeadingProps): ReactElement
   );
 }
 
-type DayHeaderProps = {
+type DayTotalsHeadingProps = {
   day: TimelineDay;
   /** Null in a timeline of several topics, whose values cannot be added up. */
   topic: Topic | null;
 };
 
-export function DayHeader({ day, topic }: DayHeaderProps): ReactElement {
+export function DayTotalsHeading({ day, topic }: DayTotalsHeadingProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const count = day.buckets.reduce(
@@ -42,11 +42,10 @@ export function DayHeader({ day, topic }: DayHeaderProps): ReactElement {
     0,
   );
   const total = topic && day.buckets[0] ? getBucketTotal(topic, day.buckets[0]) : null;
-  const formatTotal = topic?.cumulative ? formatter.formatSignedValue : formatter.formatValue;
 
   const summary = joinFacts([
     t("logCount", { count }),
-    topic && total !== null && formatTotal(topic, total),
+    topic && total !== null && formatter.formatTotal(topic, total),
   ]);
   return <DayHeading dayStart={day.start} summary={summary} />;
 }
