@@ -25,11 +25,13 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: "1",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     // Android would otherwise copy the database, backup code included, to the user's Google account.
     allowBackup: false,
     adaptiveIcon: {

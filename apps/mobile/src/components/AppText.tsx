@@ -21,6 +21,7 @@ export const VARIANT_CLASSES: Record<TextVariant, { size: string; lineHeight: st
   label: { size: "text-label", lineHeight: "leading-label" },
   caption: { size: "text-caption", lineHeight: "leading-caption" },
   cell: { size: "text-cell", lineHeight: "leading-cell" },
+  tab: { size: "text-tab", lineHeight: "leading-tab" },
   axis: { size: "text-axis", lineHeight: "leading-axis" },
 };
 

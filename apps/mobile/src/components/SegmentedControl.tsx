@@ -18,7 +18,11 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-track px-0.5">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-control bg-track px-0.5"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

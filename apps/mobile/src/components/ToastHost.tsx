@@ -52,7 +52,7 @@ export function ToastHost(): ReactElement | null {
         {!isCompact && (
           <Icon icon={kind === "error" ? CircleAlert : CircleCheck} color={textInverse} />
         )}
-        <View className="shrink grow basis-36 py-2.5">
+        <View className="shrink grow basis-44 py-2.5">
           <AppText variant="label" weight="medium" tone="inverse">
             {message}
           </AppText>

@@ -12,7 +12,9 @@ export const TEXT_VARIANTS = {
   caption: { fontSize: 13, lineHeight: 18, maxScale: 2 },
   /** Month grids and segmented controls. */
   cell: { fontSize: 15, lineHeight: 20, maxScale: 1.3 },
-  /** Chart axes and tab labels. */
+  /** Four labels share the tab bar, so they keep their size. */
+  tab: { fontSize: 12, lineHeight: 16, maxScale: 1 },
+  /** Chart axes. */
   axis: { fontSize: 12, lineHeight: 16, maxScale: 1.2 },
 } as const;
 

@@ -62,7 +62,7 @@ export function CloudSwitchRow({ state, disabled, onPress }: CloudSwitchRowProps
       accessibilityHint={joinFacts(lines)}
       disabled={disabled}
       onPress={onPress}
-      className="flex-row items-center gap-3"
+      className="flex-row flex-wrap items-center justify-end gap-x-3"
     >
       {!isCompact && (
         <View
@@ -72,7 +72,7 @@ export function CloudSwitchRow({ state, disabled, onPress }: CloudSwitchRowProps
           <Icon icon={icon} color={palette.solid} />
         </View>
       )}
-      <View className="flex-1">
+      <View className={isCompact ? "shrink grow" : "flex-1"}>
         <AppText weight="semibold">{t("cloud.title")}</AppText>
         {lines.map((line) => (
           <AppText key={line} variant="caption" tone="secondary">

@@ -10,6 +10,10 @@ import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/IconButton";
 import { useNow } from "../../state/clockStore";
 import { useFormatter } from "../../state/settingsStore";
+import { FONTS } from "../../theme/typography";
+
+/** The name is in Latin letters, and so in Outfit, in every language. */
+const WORDMARK_STYLE = { fontFamily: FONTS.bold.fontFamily, fontWeight: "normal" } as const;
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation(["topics", "common"]);
@@ -26,7 +30,7 @@ export function HomeHeader(): ReactElement {
           variant="title"
           weight="bold"
           numberOfLines={1}
-          adjustsFontSizeToFit
+          style={WORDMARK_STYLE}
           className="flex-1"
         >
           {t("common:appName")}

@@ -32,7 +32,7 @@ function createTabOptions(label: string, icon: LucideIcon): BottomTabNavigationO
     tabBarIcon: ({ color }) => <Icon icon={icon} color={color} />,
     tabBarLabel: ({ color, focused }) => (
       <AppText
-        variant="axis"
+        variant="tab"
         weight={focused ? "semibold" : "medium"}
         color={color}
         numberOfLines={1}
