@@ -20,11 +20,11 @@ export async function readAllData({ database }: AppServices): Promise<AllData> {
 /** Restores a file as if the user had picked it and confirmed. */
 export async function restoreFile(services: AppServices, bytes: Uint8Array): Promise<void> {
   const file = { byteCount: bytes.length, readBytes: async () => bytes };
-  await (await prepareFileRestore(services, file)).commit();
+  await (await prepareFileRestore(services, file)).commitRestore();
 }
 
 export async function undoLatestRestore(services: AppServices): Promise<void> {
   const restorePoint = await findLatestRestorePoint(services.database);
   if (!restorePoint) throw new Error("restore_points is empty");
-  await (await prepareUndoRestore(services, restorePoint.id)).commit();
+  await (await prepareUndoRestore(services, restorePoint.id)).commitRestore();
 }

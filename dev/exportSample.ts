@@ -2,10 +2,9 @@ import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
-import { BackupError } from "@meantime/domain";
+import { BackupError, formatFileDate } from "@meantime/domain";
 import type { AppServices } from "@meantime/mobile/src/platform/appServices";
 import { prepareFileRestore } from "@meantime/mobile/src/usecases/backup/fileBackup";
-import { formatFileDate } from "@meantime/mobile/src/usecases/reports/exportContext";
 import { createReport } from "@meantime/mobile/src/usecases/reports/pdf/createReport";
 import {
   findPeriodError,
@@ -69,7 +68,7 @@ function parseArguments(): Arguments {
 async function restoreBackupFile(services: AppServices, backupPath: string): Promise<string[]> {
   const bytes = await readFile(backupPath);
   const file = { byteCount: bytes.length, readBytes: async () => bytes };
-  const { backup, commit } = await prepareFileRestore(services, file);
+  const { backup, commitRestore } = await prepareFileRestore(services, file);
   await commit();
   return backup.topics.map(({ id }) => id);
 }

@@ -45,5 +45,7 @@ function withBabelConfig([transformer, options]) {
 
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
-  testTimeout: 60_000,
+  maxWorkers: "100%",
+  // On a cold cache, the first test of a file also compiles the modules that load lazily.
+  testTimeout: 180_000,
 };

@@ -144,6 +144,8 @@ function createRecords(
 ): LogRecord[] {
   const records: LogRecord[] = [];
   for (let daysAgo = DAY_COUNT; daysAgo >= 0; daysAgo--) {
+    // A few days are missed, though none recently.
+    if (daysAgo > 11 && random() < 0.04) continue;
     for (const hour of hours) {
       const time =
         getDayStart(now, -daysAgo) + hour * HOUR_MS + Math.floor(random() * 60) * MINUTE_MS;

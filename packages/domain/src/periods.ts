@@ -76,3 +76,8 @@ export function containsTime(range: TimeRange, time: number): boolean {
 export function setTimeOfDay(day: number, hour: number, minute: number): number {
   return new Date(day).setHours(hour, minute, 0, 0);
 }
+
+/** The local day of `time` as YYYY-MM-DD, so that file names sort by date in every language. */
+export function formatFileDate(time: number): string {
+  return dayjs(time).format("YYYY-MM-DD");
+}

@@ -48,7 +48,7 @@ function getDatePatterns(settings: Settings, t: TFunction): Record<DateStyle, st
     month: t("datePatterns.month"),
     year: t("datePatterns.year"),
     weekday: "dddd",
-    weekdayShort: "ddd",
+    weekdayShort: t("datePatterns.weekdayShort"),
     dayOfMonth: "D",
   };
 }

@@ -2,7 +2,9 @@
 export function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
   const results = new Map<Key, Result>();
   return (key) => {
-    const result = results.get(key) ?? compute(key);
+    const cachedResult = results.get(key);
+    if (cachedResult !== undefined) return cachedResult;
+    const result = compute(key);
     results.set(key, result);
     return result;
   };

@@ -148,7 +148,7 @@ it("shows a banner on Home from the third failure until a retry succeeds", async
 it("offers a new code once another phone has taken the backup over", async () => {
   const { phone, code } = await createBackedUpPhone();
   const newPhone = { ...(await createNodeServices()), backupClient: phone.backupClient };
-  await (await prepareCloudRestore(newPhone, code)).commit();
+  await (await prepareCloudRestore(newPhone, code)).commitRestore();
   phone.clock.advanceTime(DAY_MS);
   await launchApp(phone);
 

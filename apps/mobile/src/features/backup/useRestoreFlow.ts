@@ -60,7 +60,7 @@ export function useRestoreFlow(): RestoreFlow {
 
   async function commitRestore(source: RestoreSource, restore: PreparedRestore): Promise<void> {
     setStep({ name: "restoring", fraction: 0 });
-    await restore.commit((fraction) => setStep({ name: "restoring", fraction }));
+    await restore.commitRestore((fraction) => setStep({ name: "restoring", fraction }));
     setStep(null);
     // Not `t`, which is bound to the language from before the restore.
     const message = i18n.t(source === "undo" ? "undo.done" : "restore.done", { ns: "backup" });

@@ -174,7 +174,7 @@ it("restores the phone's own backup although its daily upload ran during the con
   const restore = await prepareCloudRestore(phone, (await getState()).code);
   await runNextDay();
 
-  await restore.commit();
+  await restore.commitRestore();
 
   expect((await readAllData(phone)).topics).toEqual(restore.backup.topics);
 });
@@ -208,7 +208,7 @@ describe("undoing a file restore", () => {
 describe("restoring on a second phone", () => {
   let code: string;
   let newPhone: NodeServices;
-  const restoreFromCloud = async () => (await prepareCloudRestore(newPhone, code)).commit();
+  const restoreFromCloud = async () => (await prepareCloudRestore(newPhone, code)).commitRestore();
 
   beforeEach(async () => {
     await enableCloudBackup(phone);
@@ -249,7 +249,7 @@ describe("restoring on a second phone", () => {
   it("refuses a download that the first phone has since replaced", async () => {
     const restore = await prepareCloudRestore(newPhone, code);
     await runNextDay();
-    await expect(restore.commit()).rejects.toMatchObject({ code: "outdatedRevision" });
+    await expect(restore.commitRestore()).rejects.toMatchObject({ code: "outdatedRevision" });
     expect((await readAllData(newPhone)).topics[0].name).toBe("Coffee");
   });
 

@@ -22,7 +22,7 @@ async function getOwnUploadTime({ database }: AppServices, code: string): Promis
   return state?.code === code ? state.lastBackupAt : null;
 }
 
-/** `commit` also takes the backup over. Both steps can reject with a BackupError. */
+/** `commitRestore` also takes the backup over. Both steps can reject with a BackupError. */
 export async function prepareCloudRestore(
   services: AppServices,
   code: string,
@@ -32,7 +32,7 @@ export async function prepareCloudRestore(
   const download = await downloadBackup(services, code);
   const backup = await readBackupJson(download.backupJson, onProgress);
 
-  async function commit(onCommitProgress?: ProgressListener): Promise<void> {
+  async function commitRestore(onCommitProgress?: ProgressListener): Promise<void> {
     // This phone's daily upload may have run since the download, which must not block the restore.
     const hasUploaded = (await getOwnUploadTime(services, code)) !== initialUploadTime;
     const { revision } = hasUploaded ? await downloadBackup(services, code) : download;
@@ -45,5 +45,5 @@ export async function prepareCloudRestore(
     };
     await restoreBackup(services, backup, { cloudState, onProgress: onCommitProgress });
   }
-  return { backup, commit };
+  return { backup, commitRestore };
 }

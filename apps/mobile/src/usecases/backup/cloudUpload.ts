@@ -43,7 +43,9 @@ async function sendBackup(
   try {
     const backupJson = await createUploadJson(services, ownerToken);
     if (backupJson === null) return "skipped";
-    return (await services.backupClient.uploadBackup({ code, ownerToken, backupJson })).kind;
+    const outcome = await services.backupClient.uploadBackup({ code, ownerToken, backupJson });
+    if (outcome.kind === "refused") services.logError("The server refused the upload", outcome);
+    return outcome.kind;
   } catch (error) {
     services.logError("Creating the cloud backup failed", error);
     return "internal";

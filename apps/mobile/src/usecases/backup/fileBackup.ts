@@ -32,6 +32,7 @@ export async function prepareFileRestore(
   const backup = await readBackupBytes(await file.readBytes(), onProgress);
   return {
     backup,
-    commit: (onCommitProgress) => restoreBackup(services, backup, { onProgress: onCommitProgress }),
+    commitRestore: (onCommitProgress) =>
+      restoreBackup(services, backup, { onProgress: onCommitProgress }),
   };
 }

@@ -21,10 +21,10 @@ import { readBackupJson } from "./readBackup";
 
 const RECORDS_PER_INSERT = 2500;
 
-/** A backup that has been validated, and changes nothing until `commit` is called. */
+/** A backup that has been validated, and changes nothing until `commitRestore` is called. */
 export type PreparedRestore = {
   backup: Backup;
-  commit(onProgress?: ProgressListener): Promise<void>;
+  commitRestore(onProgress?: ProgressListener): Promise<void>;
 };
 
 /** A setting that the backup does not change keeps following the device. */
@@ -130,7 +130,7 @@ export async function prepareUndoRestore(
   }
   return {
     backup,
-    commit: (onCommitProgress) =>
+    commitRestore: (onCommitProgress) =>
       replaceData(services, backup, consumeRestorePoint, onCommitProgress),
   };
 }

@@ -16,11 +16,3 @@ export async function loadExportContext(services: AppServices): Promise<ExportCo
   const t = i18n.getFixedT(preferences.settings.language, NAMESPACES);
   return { ...preferences, t, now: services.clock.getTime() };
 }
-
-/** The local day of `time` as YYYY-MM-DD, so that file names sort by date in every language. */
-export function formatFileDate(time: number): string {
-  const date = new Date(time);
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map((part) => String(part).padStart(2, "0"))
-    .join("-");
-}

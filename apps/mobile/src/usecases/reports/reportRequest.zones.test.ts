@@ -1,7 +1,7 @@
 import { parseLocalTime } from "@meantime/dev/builders";
+import { formatFileDate } from "@meantime/domain";
 import { expect, it } from "vitest";
 
-import { formatFileDate } from "./exportContext";
 import { findPeriodError, findRequestError, getPresetPeriod } from "./reportRequest";
 
 function buildPeriod(firstDay, lastDay) {

@@ -1,8 +1,10 @@
+import { formatFileDate } from "@meantime/domain";
+
 import type { AppServices } from "../../../platform/appServices";
 import type { FileContent } from "../../../platform/fileService";
 import { listTopics } from "../../../repositories/topicRepository";
 import type { ProgressListener } from "../../progress";
-import { formatFileDate, loadExportContext } from "../exportContext";
+import { loadExportContext } from "../exportContext";
 import {
   countReportRecords,
   findRequestError,

@@ -19,7 +19,7 @@ type NoteContent = { html: string; lineCount: number };
 const EMPTY_NOTE: NoteContent = { html: "", lineCount: 0 };
 
 function createTable({ topic }: TopicData, columns: RecordColumn[], { t }: ExportContext): Table {
-  const caption = joinFacts([topic.name, t("statistics:metrics.logCount")]);
+  const caption = joinFacts([topic.name, t("logs")]);
   const headers = columns.map(({ headerHtml }) => headerHtml).join("");
   return {
     openingHtml: `<table>${renderText("caption", "tableCaption strong", caption)}

@@ -19,9 +19,7 @@ export function formatMetric(
 
 export function formatSumOrChange(data: TopicData, { formatter }: ExportContext): string | null {
   const value = getSumOrChange(data);
-  if (value === null) return null;
-  const format = data.topic.cumulative ? formatter.formatSignedValue : formatter.formatValue;
-  return format(data.topic, value);
+  return value === null ? null : formatter.formatTotal(data.topic, value);
 }
 
 function listValueFigures(data: TopicData, context: ExportContext): Figure[] {

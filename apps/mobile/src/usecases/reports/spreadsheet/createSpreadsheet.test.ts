@@ -185,3 +185,15 @@ it("refuses more than 200,000 records", async () => {
 
   await expect(createSpreadsheet(services)).rejects.toThrow(SpreadsheetLimitError);
 });
+
+it("summarises no values for a topic that has become note-only", async () => {
+  const { summary } = await exportWorkbook({
+    topics: [buildTopic({ recordType: "note" })],
+    records: [buildRecord("2027-01-13 08:00", { value: 5 })],
+  });
+
+  const filledColumns = Object.keys(readDisplayedRows(summary)[0]);
+  expect(filledColumns.filter((header) => /Average per log|Highest|Lowest/.test(header))).toEqual(
+    [],
+  );
+});

@@ -1,4 +1,5 @@
 import { utils, type WorkBook, writeXLSX } from "@e965/xlsx";
+import { formatFileDate } from "@meantime/domain";
 import { isRightToLeft } from "@meantime/i18n";
 
 import type { AppServices } from "../../../platform/appServices";
@@ -7,7 +8,7 @@ import { countData } from "../../../repositories/backupRepository";
 import { listCategories } from "../../../repositories/categoryRepository";
 import { listTopics } from "../../../repositories/topicRepository";
 import { type ProgressListener, yieldToEventLoop } from "../../progress";
-import { type ExportContext, formatFileDate, loadExportContext } from "../exportContext";
+import { type ExportContext, loadExportContext } from "../exportContext";
 import { loadTopicData } from "../topicData";
 import { sanitizeSheetName } from "./cells";
 import { createRecordsSheet } from "./recordsSheet";
@@ -27,7 +28,7 @@ function createWorkbook(topics: SheetTopic[], context: ExportContext): WorkBook 
   const { t, settings } = context;
   const workbook = utils.book_new();
   const summaryName = sanitizeSheetName(t("summary"));
-  const recordsName = sanitizeSheetName(t("statistics:metrics.logCount"));
+  const recordsName = sanitizeSheetName(t("logs"));
   utils.book_append_sheet(workbook, createSummarySheet(topics, context), summaryName);
   utils.book_append_sheet(workbook, createRecordsSheet(topics, context), recordsName);
   workbook.Workbook = { Views: [{ RTL: isRightToLeft(settings.language) }] };

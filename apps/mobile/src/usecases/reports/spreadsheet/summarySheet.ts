@@ -46,6 +46,9 @@ function createRow(data: SheetTopic, context: ExportContext): CellObject[] {
   const dateTimeFormat = getDateTimeFormat(context);
   const sumOrChange = getSumOrChange(data);
   const hasLogs = statistics.recordCount > 0;
+  // Records keep their values when a topic becomes note-only, but it has no figures of them.
+  const createValueCell = (value: number | null | undefined): CellObject =>
+    createNumberCell(hasValueField(topic) ? value : null);
   return [
     createTextCell(topic.name),
     createTextCell(categoryName),
@@ -58,9 +61,9 @@ function createRow(data: SheetTopic, context: ExportContext): CellObject[] {
     ),
     createNumberCell(topic.cumulative ? null : sumOrChange),
     createNumberCell(topic.cumulative ? sumOrChange : null),
-    createNumberCell(getMetricValue("averagePerLog", series.total, context.now)),
-    createNumberCell(statistics.highest?.value),
-    createNumberCell(statistics.lowest?.value),
+    createValueCell(getMetricValue("averagePerLog", series.total, context.now)),
+    createValueCell(statistics.highest?.value),
+    createValueCell(statistics.lowest?.value),
     createNumberCell(hasLogs ? statistics.loggingRate : null, "0%"),
     createNumberCell(hasLogs ? statistics.longestStreak : null),
     createDurationCell(statistics.intervals?.averageMs),
