@@ -69,7 +69,7 @@ async function restoreBackupFile(services: AppServices, backupPath: string): Pro
   const bytes = await readFile(backupPath);
   const file = { byteCount: bytes.length, readBytes: async () => bytes };
   const { backup, commitRestore } = await prepareFileRestore(services, file);
-  await commit();
+  await commitRestore();
   return backup.topics.map(({ id }) => id);
 }
 
