@@ -92,7 +92,7 @@ defineScene("chart edge cases", async ({ t, openPreview, addData, findControl, c
 });
 
 defineScene("stats failure", async ({ t, openPreview, findControl, captureScreen }) => {
-  await openPreview("/topics/water", { sqlFault: "min(logged_at)" });
+  await openPreview("/topics/water", { sqlFault: "^SELECT min" });
   await findControl(t("topics:detail.stats"), "tab").click();
   await captureScreen("stats-error");
 });

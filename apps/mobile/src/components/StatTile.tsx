@@ -26,7 +26,7 @@ export function StatTile({
     <Card
       accessible
       aria-label={joinFacts([label, spokenValue, detail])}
-      className={`max-w-full grow px-3.5 py-3 ${columnCount === 2 ? "min-w-[48.5%]" : "min-w-[31.4%]"}`}
+      className={`max-w-full grow px-3.5 py-3 ${columnCount === 2 ? "min-w-[48.5%]" : "min-w-[26%]"}`}
     >
       <AppText variant="caption" tone="secondary">
         {label}

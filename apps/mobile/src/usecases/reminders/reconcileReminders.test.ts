@@ -158,7 +158,7 @@ describe("after a topic or settings change", () => {
     await applyChange(updateSettings(services, { language: "de" }));
 
     expect(services.reminderScheduler.getPendingReminders()[0].body).toBe(
-      "6 h seit deinem letzten Eintrag",
+      "6\u00a0h seit deinem letzten Eintrag",
     );
     expect(services.reminderScheduler.channelName).toBe("Erinnerungen");
   });
