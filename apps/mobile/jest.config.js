@@ -46,6 +46,8 @@ function withBabelConfig([transformer, options]) {
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
   maxWorkers: "100%",
+  // Each test file loads the whole app, so a worker that is never restarted keeps growing.
+  workerIdleMemoryLimit: "700MB",
   // On a cold cache, the first test of a file also compiles the modules that load lazily.
   testTimeout: 180_000,
 };
