@@ -1,5 +1,7 @@
 import { Gzip } from "fflate";
 
+import { yieldToEventLoop } from "./eventLoop";
+
 const CHUNK_BYTES = 16 * 1024;
 
 /** Compresses `bytes`, yielding to the event loop between chunks so that the UI stays responsive. */
@@ -8,7 +10,7 @@ export async function gzipInChunks(bytes: Uint8Array): Promise<ArrayBuffer> {
   const gzip = new Gzip({ level: 1, mtime: 0 }, (chunk) => outputChunks.push(chunk));
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     gzip.push(bytes.subarray(offset, offset + CHUNK_BYTES));
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   gzip.push(new Uint8Array(0), true);
   return concatenateChunks(outputChunks);

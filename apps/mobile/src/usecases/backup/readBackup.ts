@@ -1,6 +1,7 @@
 import { type Backup, BackupError, parseBackup } from "@meantime/domain";
 
-import { type ProgressListener, yieldToEventLoop } from "../progress";
+import { yieldToEventLoop } from "../../platform/eventLoop";
+import type { ProgressListener } from "../progress";
 
 /** Validates `backupJson` without blocking the interface. Rejects with a BackupError. */
 export function readBackupJson(backupJson: string, onProgress?: ProgressListener): Promise<Backup> {

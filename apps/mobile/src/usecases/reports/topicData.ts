@@ -7,8 +7,9 @@ import {
 } from "@meantime/domain";
 
 import type { SqlExecutor } from "../../db/database";
+import { yieldToEventLoop } from "../../platform/eventLoop";
 import { listTimelineRecords } from "../../repositories/timelineRepository";
-import { type ProgressListener, yieldToEventLoop } from "../progress";
+import type { ProgressListener } from "../progress";
 import { loadOverallStatistics, type OverallStatistics } from "../statistics/overallStatistics";
 import { loadRangeSeries, type Series } from "../statistics/series";
 

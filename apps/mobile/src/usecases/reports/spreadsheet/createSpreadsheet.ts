@@ -3,11 +3,12 @@ import { formatFileDate } from "@meantime/domain";
 import { isRightToLeft } from "@meantime/i18n";
 
 import type { AppServices } from "../../../platform/appServices";
+import { yieldToEventLoop } from "../../../platform/eventLoop";
 import type { FileContent } from "../../../platform/fileService";
 import { countData } from "../../../repositories/backupRepository";
 import { listCategories } from "../../../repositories/categoryRepository";
 import { listTopics } from "../../../repositories/topicRepository";
-import { type ProgressListener, yieldToEventLoop } from "../../progress";
+import type { ProgressListener } from "../../progress";
 import { type ExportContext, loadExportContext } from "../exportContext";
 import { loadTopicData } from "../topicData";
 import { sanitizeSheetName } from "./cells";
