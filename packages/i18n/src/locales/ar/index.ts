@@ -1,4 +1,11 @@
-export { default as dayjsLocale } from "dayjs/locale/ar";
+import baseLocale from "dayjs/locale/ar";
+
+/** dayjs misspells Monday with a hamza. */
+export const dayjsLocale: ILocale = {
+  ...baseLocale,
+  weekdays: ["الأحد", "الاثنين", "الثلاثاء", "الأربعاء", "الخميس", "الجمعة", "السبت"],
+  weekdaysShort: ["أحد", "اثنين", "ثلاثاء", "أربعاء", "خميس", "جمعة", "سبت"],
+};
 
 export { default as backup } from "./backup.json";
 export { default as calendar } from "./calendar.json";

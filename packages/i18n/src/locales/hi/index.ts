@@ -1,4 +1,25 @@
-export { default as dayjsLocale } from "dayjs/locale/hi";
+import baseLocale from "dayjs/locale/hi";
+
+/** CLDR spellings: dayjs misspells Thursday and has older spellings of three months. */
+export const dayjsLocale: ILocale = {
+  ...baseLocale,
+  months: [
+    "जनवरी",
+    "फ़रवरी",
+    "मार्च",
+    "अप्रैल",
+    "मई",
+    "जून",
+    "जुलाई",
+    "अगस्त",
+    "सितंबर",
+    "अक्टूबर",
+    "नवंबर",
+    "दिसंबर",
+  ],
+  weekdays: ["रविवार", "सोमवार", "मंगलवार", "बुधवार", "गुरुवार", "शुक्रवार", "शनिवार"],
+  weekdaysShort: ["रवि", "सोम", "मंगल", "बुध", "गुरु", "शुक्र", "शनि"],
+};
 
 export { default as backup } from "./backup.json";
 export { default as calendar } from "./calendar.json";

@@ -1,4 +1,10 @@
-export { default as dayjsLocale } from "dayjs/locale/tr";
+import baseLocale from "dayjs/locale/tr";
+
+/** CLDR abbreviations: dayjs has "Pts" and "Cts" for Monday and Saturday. */
+export const dayjsLocale: ILocale = {
+  ...baseLocale,
+  weekdaysShort: ["Paz", "Pzt", "Sal", "Çar", "Per", "Cum", "Cmt"],
+};
 
 export { default as backup } from "./backup.json";
 export { default as calendar } from "./calendar.json";

@@ -1,4 +1,10 @@
-export { default as dayjsLocale } from "dayjs/locale/vi";
+import baseLocale from "dayjs/locale/vi";
+
+/** CLDR capitalisation: dayjs has lower-case weekdays, but they start headings and labels. */
+export const dayjsLocale: ILocale = {
+  ...baseLocale,
+  weekdays: ["Chủ Nhật", "Thứ Hai", "Thứ Ba", "Thứ Tư", "Thứ Năm", "Thứ Sáu", "Thứ Bảy"],
+};
 
 export { default as backup } from "./backup.json";
 export { default as calendar } from "./calendar.json";
