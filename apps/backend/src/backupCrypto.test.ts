@@ -22,8 +22,8 @@ describe("backup encryption", () => {
   });
 
   it("uses a new nonce for each encryption", () => {
-    const plaintext = Buffer.from("backup");
+    const chunks = [Buffer.from("backup")];
 
-    expect(encryptBackup(CODE, plaintext)).not.toEqual(encryptBackup(CODE, plaintext));
+    expect(encryptBackup(CODE, chunks)).not.toEqual(encryptBackup(CODE, chunks));
   });
 });

@@ -22,10 +22,11 @@ export function hashOwnerToken(ownerToken: string): string {
 }
 
 /** Returns the nonce, the ciphertext and the authentication tag, concatenated. */
-export function encryptBackup(code: string, plaintext: Buffer): Buffer {
+export function encryptBackup(code: string, plaintextChunks: Buffer[]): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv(ALGORITHM, deriveKey(code, "encryption"), nonce);
-  return Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
+  const ciphertextChunks = plaintextChunks.map((chunk) => cipher.update(chunk));
+  return Buffer.concat([nonce, ...ciphertextChunks, cipher.final(), cipher.getAuthTag()]);
 }
 
 /** Throws if `encryptedBackup` was modified or belongs to another code. */

@@ -12,12 +12,13 @@ type WriteOutcome = "ok" | "conflict" | "notFound";
 /** Each write is one conditional statement. Without `ownerToken` it is unconditional. */
 export type BackupRepository = {
   findBackup(code: string): Promise<StoredBackup | undefined>;
-  saveBackup(code: string, gzippedJson: Buffer, ownerToken?: string): Promise<"ok" | "conflict">;
+  saveBackup(code: string, gzipChunks: Buffer[], ownerToken?: string): Promise<"ok" | "conflict">;
   claimBackup(code: string, revision: string, ownerToken: string): Promise<WriteOutcome>;
   deleteBackup(code: string, ownerToken?: string): Promise<WriteOutcome>;
 };
 
 export function createBackupRepository({ runQuery }: Database): BackupRepository {
+  /** Tells a failed condition from a missing row after a write that affected no rows. */
   async function classifyUnmatchedWrite(code: string): Promise<"conflict" | "notFound"> {
     const rowCount = await runQuery((orm) => orm.$count(backups, matchCode(code)));
     return rowCount > 0 ? "conflict" : "notFound";
@@ -30,13 +31,13 @@ export function createBackupRepository({ runQuery }: Database): BackupRepository
       return { gzippedJson: decryptBackup(code, row.encryptedBackup), revision: row.revision };
     },
 
-    async saveBackup(code, gzippedJson, ownerToken) {
+    async saveBackup(code, gzipChunks, ownerToken) {
       const columns = {
         ownerHash: ownerToken === undefined ? null : hashOwnerToken(ownerToken),
         revision: randomUUID(),
         uploadedAt: sql`now()`,
       };
-      const encryptedBackup = encryptBackup(code, gzippedJson);
+      const encryptedBackup = encryptBackup(code, gzipChunks);
       const { count } = await runQuery((orm) =>
         orm
           .insert(backups)

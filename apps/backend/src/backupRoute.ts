@@ -7,17 +7,16 @@ import type { ZodType } from "zod";
 
 import type { BackupRepository } from "./backupRepository";
 import { readBackupBody } from "./readBackupBody";
-import { validateBackup } from "./validateBackup";
 
 /**
- * Parsing, storing and loading a backup each need several times its size in memory, and parsing
- * blocks the event loop. Other requests wait, holding only their compressed body.
+ * Storing and loading a backup each need several times its compressed size in memory. Other
+ * requests wait, holding only their compressed body.
  */
 const MAX_CONCURRENT_BACKUPS = 2;
 
-const NOT_FOUND = { error: "No backup has this code" };
-const OTHER_OWNER = { error: "The backup has another owner" };
-const OTHER_REVISION = { error: "The backup changed after the revision in If-Match" };
+const NOT_FOUND_BODY = { error: "No backup has this code" };
+const OWNER_CONFLICT_BODY = { error: "The backup has another owner" };
+const REVISION_CONFLICT_BODY = { error: "The backup changed after the revision in If-Match" };
 
 export function createBackupRoute(repository: BackupRepository): Hono {
   const limitConcurrency = pLimit(MAX_CONCURRENT_BACKUPS);
@@ -26,7 +25,7 @@ export function createBackupRoute(repository: BackupRepository): Hono {
     .get("/:code", async (context) => {
       const code = getCode(context);
       const backup = await limitConcurrency(() => repository.findBackup(code));
-      if (!backup) return context.json(NOT_FOUND, 404);
+      if (!backup) return context.json(NOT_FOUND_BODY, 404);
 
       context.header("Content-Type", "application/json; charset=utf-8");
       context.header("ETag", `"${backup.revision}"`);
@@ -42,12 +41,12 @@ export function createBackupRoute(repository: BackupRepository): Hono {
       const ownerToken = getOwnerToken(context, ownerTokenSchema.optional());
       const gzipChunks = await readBackupBody(context.req.raw);
 
-      const outcome = await limitConcurrency(async () => {
-        const gzippedJson = Buffer.concat(gzipChunks);
-        await validateBackup(gzippedJson);
-        return repository.saveBackup(code, gzippedJson, ownerToken);
-      });
-      return outcome === "conflict" ? context.json(OTHER_OWNER, 412) : context.json({ ok: true });
+      const outcome = await limitConcurrency(() =>
+        repository.saveBackup(code, gzipChunks, ownerToken),
+      );
+      return outcome === "conflict"
+        ? context.json(OWNER_CONFLICT_BODY, 412)
+        : context.json({ ok: true });
     })
 
     .put("/:code/owner", async (context) => {
@@ -55,17 +54,20 @@ export function createBackupRoute(repository: BackupRepository): Hono {
       const ownerToken = getOwnerToken(context, ownerTokenSchema);
 
       const outcome = await repository.claimBackup(code, getRevision(context), ownerToken);
-      if (outcome === "notFound") return context.json(NOT_FOUND, 404);
-      if (outcome === "conflict") return context.json(OTHER_REVISION, 412);
+      if (outcome === "notFound") return context.json(NOT_FOUND_BODY, 404);
+      if (outcome === "conflict") return context.json(REVISION_CONFLICT_BODY, 412);
       return context.json({ ok: true });
     })
 
     .delete("/:code", async (context) => {
+      const code = getCode(context);
       const ownerToken = getOwnerToken(context, ownerTokenSchema.optional());
 
       // "notFound" is a success, so that a retry after a lost response succeeds.
-      const outcome = await repository.deleteBackup(getCode(context), ownerToken);
-      return outcome === "conflict" ? context.json(OTHER_OWNER, 412) : context.json({ ok: true });
+      const outcome = await repository.deleteBackup(code, ownerToken);
+      return outcome === "conflict"
+        ? context.json(OWNER_CONFLICT_BODY, 412)
+        : context.json({ ok: true });
     });
 }
 

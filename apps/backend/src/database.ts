@@ -60,6 +60,7 @@ async function migrateDatabase(databaseUrl: string): Promise<void> {
   const connection = postgres(databaseUrl, {
     max: 1,
     connect_timeout: CONNECT_TIMEOUT_SECONDS,
+    // Otherwise postgres.js prints the "already exists" notices among the JSON log lines.
     connection: { client_min_messages: "warning" },
   });
   try {

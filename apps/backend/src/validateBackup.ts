@@ -1,54 +1,68 @@
-import { isUtf8 } from "node:buffer";
-import { promisify } from "node:util";
-import { gunzip } from "node:zlib";
+import { setImmediate } from "node:timers/promises";
 
 import { backupEnvelopeSchema } from "@meantime/domain";
 import { HTTPException } from "hono/http-exception";
+import pLimit from "p-limit";
+
+import { createFormatVersionParser, MAX_NESTING_DEPTH } from "./formatVersionParser";
+
+/** The slowest input, `[0,0,…]`, takes about 1 ms per slice. */
+const SLICE_BYTES = 8 * 1024;
+
+/** Shared by all uploads, so that an event loop iteration parses at most one slice. */
+const enqueueSlice = pLimit(1);
 
 /**
- * Bounds the memory of `JSON.parse`, which needs gigabytes for 64 MB of `[{},{},…]`.
- * A real backup of 64 MB has about 2 million values.
+ * A pipeline stage that passes `chunks` through, and throws after the last one unless they are a
+ * UTF-8 JSON object with a format version. Invalid input is also read to its end, so that the size
+ * limit takes precedence and a client that is still sending receives the response.
  */
-const MAX_JSON_VALUE_COUNT = 5_000_000;
+export async function* validateBackup(
+  chunks: AsyncIterable<Uint8Array>,
+): AsyncGenerator<Uint8Array> {
+  const parser = createFormatVersionParser();
+  let parseError: HTTPException | undefined;
 
-const GUNZIP_CHUNK_BYTES = 256 * 1024;
-
-const [QUOTE, BACKSLASH, COMMA, LEFT_BRACKET, LEFT_BRACE] = Buffer.from('"\\,[{');
-
-/** Rejects unless `gzippedJson` is a UTF-8 JSON object with a format version. */
-export async function validateBackup(gzippedJson: Buffer): Promise<void> {
-  const jsonBytes = await promisify(gunzip)(gzippedJson, { chunkSize: GUNZIP_CHUNK_BYTES });
-  if (!isUtf8(jsonBytes)) throw new HTTPException(400, { message: "The body is not valid UTF-8" });
-  if (estimateValueCount(jsonBytes) > MAX_JSON_VALUE_COUNT) {
-    throw new HTTPException(413, { message: `The backup exceeds ${MAX_JSON_VALUE_COUNT} values` });
+  for await (const chunk of chunks) {
+    if (parseError) continue;
+    try {
+      await writeInSlices(chunk, parser.write);
+    } catch (cause) {
+      parseError = createParseError(cause);
+    }
+    yield chunk;
   }
-  if (!backupEnvelopeSchema.safeParse(parseJson(jsonBytes)).success) {
+  if (parseError) throw parseError;
+
+  let formatVersion: number | undefined;
+  try {
+    formatVersion = parser.end();
+  } catch (cause) {
+    throw createParseError(cause);
+  }
+  if (!backupEnvelopeSchema.safeParse({ formatVersion }).success) {
     throw new HTTPException(400, {
       message: "The body must be an object whose formatVersion is a positive integer",
     });
   }
 }
 
-/** Counts the commas and opening brackets outside strings; one precedes every nested value. */
-function estimateValueCount(jsonBytes: Buffer): number {
-  let valueCount = 0;
-  let isInString = false;
-  for (let index = 0; index < jsonBytes.length; index += 1) {
-    const byte = jsonBytes[index];
-    if (byte === BACKSLASH) index += 1;
-    else if (byte === QUOTE) isInString = !isInString;
-    else if (!isInString && (byte === COMMA || byte === LEFT_BRACKET || byte === LEFT_BRACE)) {
-      valueCount += 1;
-    }
+async function writeInSlices(
+  chunk: Uint8Array,
+  writeSlice: (slice: Uint8Array) => void,
+): Promise<void> {
+  for (let offset = 0; offset < chunk.length; offset += SLICE_BYTES) {
+    await enqueueSlice(async () => {
+      await setImmediate();
+      writeSlice(chunk.subarray(offset, offset + SLICE_BYTES));
+    });
   }
-  return valueCount;
 }
 
-function parseJson(jsonBytes: Buffer): unknown {
-  try {
-    // JSON syntax is ASCII and string values are not used, so the cheaper Latin-1 decoding suffices.
-    return JSON.parse(jsonBytes.toString("latin1"));
-  } catch (cause) {
-    throw new HTTPException(400, { message: "The body is not valid JSON", cause });
+function createParseError(cause: unknown): HTTPException {
+  if (cause instanceof RangeError) {
+    const message = `The backup exceeds a nesting depth of ${MAX_NESTING_DEPTH}`;
+    return new HTTPException(413, { message, cause });
   }
+  return new HTTPException(400, { message: "The body is not valid UTF-8 JSON", cause });
 }
