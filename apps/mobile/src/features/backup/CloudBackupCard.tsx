@@ -7,6 +7,7 @@ import { Card } from "../../components/Card";
 import { Dialog } from "../../components/Dialog";
 import { useServices } from "../../state/servicesContext";
 import { showToast } from "../../state/toastStore";
+import { useExclusiveTask } from "../../state/useExclusiveTask";
 import { useWriteAction } from "../../state/useWriteAction";
 import {
   deleteCloudBackup,
@@ -15,9 +16,9 @@ import {
   switchToNewCode,
 } from "../../usecases/backup/cloudSettings";
 import { BackupCodePanel } from "./BackupCodePanel";
+import { getBackupErrorMessage } from "./backupText";
 import { CloudSwitchRow } from "./CloudSwitchRow";
 import { UploadFailureBanner } from "./UploadFailureBanner";
-import { useBackupTask } from "./useBackupTask";
 
 type CloudBackupCardProps = { state: CloudBackupState | null; onRestore(code: string): void };
 
@@ -25,7 +26,7 @@ export function CloudBackupCard({ state, onRestore }: CloudBackupCardProps): Rea
   const { t } = useTranslation(["backup", "common"]);
   const services = useServices();
   const runWrite = useWriteAction();
-  const deletion = useBackupTask();
+  const deletion = useExclusiveTask();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function toggleCloudBackup(): void {
@@ -40,13 +41,18 @@ export function CloudBackupCard({ state, onRestore }: CloudBackupCardProps): Rea
 
   function deleteCloudCopy(currentState: CloudBackupState): void {
     setIsDialogOpen(false);
-    void deletion.runTask(
+    deletion.startTask(
       async () => {
         const isDeleted = (await deleteCloudBackup(services, currentState)) === "ok";
         const message = t(isDeleted ? "cloud.deleted" : "cloud.deleteConflict");
         showToast({ kind: isDeleted ? "success" : "error", message });
       },
-      (detail) => showToast({ kind: "error", message: t("cloud.deleteFailed"), detail }),
+      (error) =>
+        showToast({
+          kind: "error",
+          message: t("cloud.deleteFailed"),
+          detail: getBackupErrorMessage(error),
+        }),
     );
   }
 

@@ -1,16 +1,7 @@
 import { BackupError } from "@meantime/domain";
-import { i18n, joinFacts } from "@meantime/i18n";
+import { i18n } from "@meantime/i18n";
 
-import type { DataCounts } from "../../repositories/backupRepository";
 import { getWriteErrorMessage } from "../../state/toastStore";
-
-/** "6 topics · 2,418 logs". */
-export function formatDataCounts({ topicCount, recordCount }: DataCounts): string {
-  return joinFacts([
-    i18n.t("topicCount", { count: topicCount }),
-    i18n.t("logCount", { count: recordCount }),
-  ]);
-}
 
 export function getBackupErrorMessage(error: unknown): string {
   return error instanceof BackupError

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../state/servicesContext";
 import { showToast } from "../../state/toastStore";
+import { useExclusiveTask } from "../../state/useExclusiveTask";
 import { prepareCloudRestore } from "../../usecases/backup/cloudRestore";
 import { prepareFileRestore } from "../../usecases/backup/fileBackup";
 import { type PreparedRestore, prepareUndoRestore } from "../../usecases/backup/restoreBackup";
 import type { ProgressListener } from "../../usecases/progress";
-import { getCheckErrorTitle } from "./backupText";
-import { useBackupTask } from "./useBackupTask";
+import { getBackupErrorMessage, getCheckErrorTitle } from "./backupText";
 
 type RestoreSource = "file" | "cloud" | "undo";
 
@@ -34,7 +34,7 @@ export type RestoreFlow = {
 export function useRestoreFlow(): RestoreFlow {
   const { t } = useTranslation("backup");
   const services = useServices();
-  const { isRunning, runTask } = useBackupTask();
+  const { isRunning, startTask } = useExclusiveTask();
   const [step, setStep] = useState<RestoreStep | null>(null);
 
   async function checkBackup(
@@ -52,10 +52,12 @@ export function useRestoreFlow(): RestoreFlow {
     await checkBackup("file", (onProgress) => prepareFileRestore(services, file, onProgress));
   }
 
+  function showFailure(title: string, error: unknown): void {
+    setStep({ name: "failed", title, message: getBackupErrorMessage(error) });
+  }
+
   function runCheck(check: () => Promise<void>): void {
-    void runTask(check, (message, error) =>
-      setStep({ name: "failed", title: getCheckErrorTitle(error), message }),
-    );
+    startTask(check, (error) => showFailure(getCheckErrorTitle(error), error));
   }
 
   async function commitRestore(source: RestoreSource, restore: PreparedRestore): Promise<void> {
@@ -82,9 +84,9 @@ export function useRestoreFlow(): RestoreFlow {
       setStep({ name: "confirming", source: "cloud", restore }),
     confirmRestore() {
       if (step?.name !== "confirming") return;
-      void runTask(
+      startTask(
         () => commitRestore(step.source, step.restore),
-        (message) => setStep({ name: "failed", title: t("restore.failed"), message }),
+        (error) => showFailure(t("restore.failed"), error),
       );
     },
     closeDialog() {

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useNow } from "../../state/clockStore";
 import { useServices } from "../../state/servicesContext";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
+import { useFileExport } from "../../state/useFileExport";
 import { createReport } from "../../usecases/reports/pdf/createReport";
 import {
   countReportRecords,
@@ -15,7 +16,7 @@ import {
   type ReportErrorCode,
   type ReportPeriod,
 } from "../../usecases/reports/reportRequest";
-import { useFileExport } from "./useFileExport";
+import { showExportError } from "./showExportError";
 
 export type ReportForm = {
   /** Null once a day has been chosen by hand. */
@@ -36,7 +37,7 @@ export type ReportForm = {
 export function useReportForm(topics: Topic[]): ReportForm {
   const services = useServices();
   const now = useNow();
-  const { progress, exportFile } = useFileExport();
+  const { progress, exportFile } = useFileExport(showExportError);
   const allTopicIds = topics.map(({ id }) => id);
   const [chosenTopicIds, setTopicIds] = useState<string[] | null>(null);
   const [selection, setPeriod] = useState<PeriodPreset | ReportPeriod>("last30Days");
@@ -60,7 +61,7 @@ export function useReportForm(topics: Topic[]): ReportForm {
   const errorCode = findRequestError(request, recordCount);
   function submitForm(): void {
     setWasSubmitted(true);
-    if (!errorCode) void exportFile((onProgress) => createReport(services, request, onProgress));
+    if (!errorCode) exportFile((onProgress) => createReport(services, request, onProgress));
   }
 
   return {
