@@ -1,16 +1,12 @@
 import type { Topic } from "@meantime/domain";
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { DayTotalsHeading } from "./DayHeading";
 import { RecordRow } from "./RecordRow";
 import { buildTimelineItems, type TimelineItem } from "./timelineItems";
 import type { TimelineQuery } from "./useTimelinePages";
-
-/** In viewport heights from either end of the loaded rows. */
-const OLDER_PAGE_THRESHOLD = 2;
-const NEWER_PAGE_THRESHOLD = 1;
 
 type TimelineListProps = {
   /** The result of `useTimelinePages` for `topics`. */
@@ -37,19 +33,18 @@ export function TimelineList({
   topics,
   highlightedRecordId,
   opensAtHighlight,
-  header = <View className="h-1" />,
+  header,
   footer,
   bottomPadding = 24,
 }: TimelineListProps): ReactElement {
-  const pages = query.data?.pages;
-  const items = useMemo(() => buildTimelineItems(pages ?? []), [pages]);
+  const items = buildTimelineItems(query.data?.pages ?? []);
   const [initialIndex] = useState(() =>
     opensAtHighlight ? findInitialIndex(items, highlightedRecordId) : undefined,
   );
   const onlyTopic = topics.length === 1 ? (topics[0] ?? null) : null;
 
   function renderItem({ item }: { item: TimelineItem }): ReactElement | null {
-    if (item.type === "start") return header;
+    if (item.type === "start") return header ?? <View className="h-1" />;
     if (item.type === "day") return <DayTotalsHeading day={item.day} topic={onlyTopic} />;
     const topic = topics.find(({ id }) => id === item.record.topicId);
     if (!topic) return null;
@@ -74,10 +69,7 @@ export function TimelineList({
       initialScrollIndex={initialIndex}
       ListFooterComponent={footer}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomPadding }}
-      onEndReachedThreshold={OLDER_PAGE_THRESHOLD}
-      onEndReached={() => query.loadPage("older")}
-      onStartReachedThreshold={NEWER_PAGE_THRESHOLD}
-      onStartReached={() => query.loadPage("newer")}
+      {...query.pagingProps}
     />
   );
 }

@@ -63,7 +63,7 @@ function TimelinePages({
               opensAtHighlight={anchor !== null}
               bottomPadding={LATEST_BUTTON_CLEARANCE}
             />
-            {query.hasPreviousPage && latestButton}
+            {query.hasNewerPage && latestButton}
           </>
         ) : (
           <EmptyTimeline topic={topic} />

@@ -26,7 +26,7 @@ const MAX_PAGE_COUNT = 10;
 const RETAINED_PAGE_COUNT = 4;
 
 export type TimelineData = InfiniteData<TimelinePage>;
-export type PagingDirection = "older" | "newer";
+type PagingDirection = "older" | "newer";
 
 type TimelineQueryOptions = InfiniteQueryObserverOptions<
   TimelinePage,
