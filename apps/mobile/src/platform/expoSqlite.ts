@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 
 import type { SqlConnection, SqlParameters } from "../db/database";
 
@@ -9,8 +9,19 @@ function toBindParameters(parameters: SqlParameters = {}): SqlParameters {
 /** Call once per `fileName`: on Android, a second wrapper closes the shared handle when collected. */
 export async function openExpoSqlite(fileName: string): Promise<SqlConnection> {
   const sqlite = await openDatabaseAsync(fileName);
+  // Queries take their values as parameters, so their number is small. Writes are not kept, because
+  // a statement holds its last parameters, which for a restore are megabytes.
+  const statementsBySql = new Map<string, SQLiteStatement>();
+
+  async function query<Row>(sql: string, parameters?: SqlParameters): Promise<Row[]> {
+    const statement = statementsBySql.get(sql) ?? (await sqlite.prepareAsync(sql));
+    statementsBySql.set(sql, statement);
+    const result = await statement.executeAsync<Row>(toBindParameters(parameters));
+    return result.getAllAsync();
+  }
+
   return {
-    query: (sql, parameters) => sqlite.getAllAsync(sql, toBindParameters(parameters)),
+    query,
     run: async (sql, parameters) => {
       await sqlite.runAsync(sql, toBindParameters(parameters));
     },

@@ -10,6 +10,8 @@ import type { Plot } from "./chartTypes";
 const TOP_MARGIN = 10;
 const BOTTOM_MARGIN = 4;
 const DOT_RADIUS = 2.5;
+/** More dots than this crowd a line that has no gaps. */
+const MAX_DOT_COUNT = 12;
 const GAP_DASHES = [2, 5];
 
 /** A line through the values, dotted across gaps. The library receives positions in points. */
@@ -52,6 +54,7 @@ export function LineMarks({
         color={palette.solid}
         thickness={2.5}
         strokeLinecap="round"
+        hideDataPoints={vertices.length > MAX_DOT_COUNT && gapSegments.length === 0}
         dataPointsColor={palette.solid}
         dataPointsRadius={DOT_RADIUS}
         // With lineSegments, the library writes its segment markers into the path of the area.

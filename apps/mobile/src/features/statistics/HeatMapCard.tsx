@@ -1,6 +1,6 @@
 import type { Bucket, Topic } from "@meantime/domain";
 import { joinFacts } from "@meantime/i18n";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,8 +9,8 @@ import { useFormatter } from "../../state/settingsStore";
 import { blendColors } from "../../theme/colors";
 import { useColors, useTopicPalette } from "../../theme/useTheme";
 import { ChartCard } from "./ChartCard";
+import { DAYS_PER_WEEK, HeatMapGrid } from "./HeatMapGrid";
 
-const DAYS_PER_WEEK = 7;
 const LEVEL_OPACITIES = [0.3, 0.52, 0.76, 1];
 /** A month with fewer columns has no room for its name. */
 const MIN_LABELLED_WEEK_COUNT = 3;
@@ -59,10 +59,7 @@ function Legend({ levelColors }: { levelColors: string[] }): ReactElement {
 type HeatMapCardProps = { topic: Topic; days: Bucket[] };
 
 /** A column per week and a row per weekday, shaded by the day's share of the busiest day's logs. */
-export const HeatMapCard = memo(function HeatMapCard({
-  topic,
-  days,
-}: HeatMapCardProps): ReactElement {
+export function HeatMapCard({ topic, days }: HeatMapCardProps): ReactElement {
   const { t } = useTranslation("statistics");
   const { formatWeekdayInitial } = useFormatter();
   const { surface, surfaceMuted } = useColors();
@@ -72,8 +69,9 @@ export const HeatMapCard = memo(function HeatMapCard({
     ...LEVEL_OPACITIES.map((opacity) => blendColors(solid, surface, opacity)),
   ];
   const maxCount = Math.max(1, ...days.map((day) => day.recordCount));
-  const getColor = (day: Bucket | undefined): string | undefined =>
-    day && levelColors[Math.ceil((day.recordCount / maxCount) * LEVEL_OPACITIES.length)];
+  const dayColors = days.map(
+    (day) => levelColors[Math.ceil((day.recordCount / maxCount) * LEVEL_OPACITIES.length)],
+  );
   const weekStarts = days.filter((_, index) => index % DAYS_PER_WEEK === 0).map((day) => day.start);
   const title = t("patterns.heatMap");
   const loggedDays = t("overall.loggedDays", {
@@ -85,24 +83,22 @@ export const HeatMapCard = memo(function HeatMapCard({
     <ChartCard title={title} caption={loggedDays}>
       <View accessible role="img" aria-label={joinFacts([title, loggedDays])} className="pt-3">
         <MonthLabels weekStarts={weekStarts} />
-        {days.slice(0, DAYS_PER_WEEK).map((firstDay, row) => (
-          <View key={firstDay.start} className="flex-row">
-            <View className="w-5 justify-center">
-              <AppText variant="axis" tone="secondary" numberOfLines={1} className="absolute">
-                {row % 2 === 0 && formatWeekdayInitial(firstDay.start)}
-              </AppText>
-            </View>
-            {weekStarts.map((weekStart, column) => (
-              <View
-                key={weekStart}
-                className="m-[1.5px] aspect-square flex-1 rounded-[3px]"
-                style={{ backgroundColor: getColor(days[column * DAYS_PER_WEEK + row]) }}
-              />
+        <View className="flex-row">
+          <View className="w-5">
+            {days.slice(0, DAYS_PER_WEEK).map(({ start }, row) => (
+              <View key={start} className="grow justify-center">
+                <AppText variant="axis" tone="secondary" numberOfLines={1} className="absolute">
+                  {row % 2 === 0 && formatWeekdayInitial(start)}
+                </AppText>
+              </View>
             ))}
           </View>
-        ))}
+          <View className="flex-1">
+            <HeatMapGrid dayColors={dayColors} />
+          </View>
+        </View>
         <Legend levelColors={levelColors} />
       </View>
     </ChartCard>
   );
-});
+}

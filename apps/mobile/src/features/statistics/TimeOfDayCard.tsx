@@ -1,6 +1,6 @@
 import type { Topic } from "@meantime/domain";
 import { joinFacts } from "@meantime/i18n";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../state/settingsStore";
@@ -15,10 +15,7 @@ function getSampleTime(hour: number): number {
 
 type TimeOfDayCardProps = { topic: Topic; hourCounts: number[] };
 
-export const TimeOfDayCard = memo(function TimeOfDayCard({
-  topic,
-  hourCounts,
-}: TimeOfDayCardProps): ReactElement {
+export function TimeOfDayCard({ topic, hourCounts }: TimeOfDayCardProps): ReactElement {
   const { t } = useTranslation(["statistics", "common"]);
   const { formatTime } = useFormatter();
   const title = t("patterns.timeOfDay");
@@ -40,4 +37,4 @@ export const TimeOfDayCard = memo(function TimeOfDayCard({
       />
     </ChartCard>
   );
-});
+}

@@ -7,14 +7,17 @@ import { QueryView } from "../../components/QueryView";
 import { Screen, ScreenHeader } from "../../components/Screen";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { loadTopicSummary } from "../../usecases/topicSummaries";
+import { findCachedSummary } from "../home/useTopicSections";
 import { TopicHeader } from "./TopicHeader";
 import { TopicTabs } from "./TopicTabs";
 
 export function TopicDetailScreen({ route }: ScreenProps<"TopicDetail">): ReactElement {
   const { t } = useTranslation();
   const { topicId, recordId } = route.params;
-  const query = useDatabaseQuery(["topicSummary", topicId], (executor, now) =>
-    loadTopicSummary(executor, topicId, now),
+  const query = useDatabaseQuery(
+    ["topicSummary", topicId],
+    (executor, now) => loadTopicSummary(executor, topicId, now),
+    { placeholderData: findCachedSummary(topicId) },
   );
 
   return (
