@@ -17,7 +17,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const babelTransform = require(`jest-expo/${platform}/jest-preset`).transform["\\.[jt]sx?$"];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -26,8 +26,12 @@ function createProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["@meantime/dev/testing/jestSetup.ts"],
     transform: {
-      "\\.[jt]sx?$": withBabelConfig(transform["\\.[jt]sx?$"]),
-      "\\.mjs$": withBabelConfig(transform["\\.[jt]sx?$"]),
+      // As in Metro, the React Compiler runs on the app's own source only.
+      "/apps/mobile/src/.*(?<!\\.test)\\.tsx?$": withBabelConfig(babelTransform, {
+        supportsReactCompiler: true,
+      }),
+      "\\.[jt]sx?$": withBabelConfig(babelTransform),
+      "\\.mjs$": withBabelConfig(babelTransform),
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
     moduleNameMapper: {
@@ -39,8 +43,9 @@ function createProject(platform) {
 }
 
 /** The workspace packages outside this directory need this app's Babel configuration too. */
-function withBabelConfig([transformer, options]) {
-  return [transformer, { ...options, configFile: require.resolve("./babel.config.js") }];
+function withBabelConfig([transformer, options], callerOptions) {
+  const caller = { ...options.caller, ...callerOptions };
+  return [transformer, { ...options, caller, configFile: require.resolve("./babel.config.js") }];
 }
 
 module.exports = {

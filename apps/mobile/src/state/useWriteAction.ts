@@ -1,20 +1,15 @@
-import { useCallback } from "react";
-
 import { useServices } from "./servicesContext";
 import { showWriteErrorToast } from "./toastStore";
 
 /** Returns a function that runs a write and reports its failure in a toast. It never rejects. */
 export function useWriteAction(): (write: () => Promise<unknown>) => Promise<void> {
   const { logError } = useServices();
-  return useCallback(
-    async (write) => {
-      try {
-        await write();
-      } catch (error) {
-        logError("Write failed", error);
-        showWriteErrorToast(error);
-      }
-    },
-    [logError],
-  );
+  return async (write) => {
+    try {
+      await write();
+    } catch (error) {
+      logError("Write failed", error);
+      showWriteErrorToast(error);
+    }
+  };
 }

@@ -3,7 +3,7 @@ import { FlashList } from "@shopify/flash-list";
 import { LinearGradient } from "expo-linear-gradient";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -52,7 +52,7 @@ export function TopicList({ sections }: { sections: TopicSection[] }): ReactElem
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { background } = useColors();
-  const items = useMemo(() => sections.flatMap(toListItems), [sections]);
+  const items = sections.flatMap(toListItems);
   const canReorder = sections.some((section) => section.summaries.length > 1);
 
   return (

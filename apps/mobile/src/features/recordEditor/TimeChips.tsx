@@ -27,7 +27,7 @@ export function TimeChips({ topic, value, onChange, onOpenPicker }: TimeChipsPro
   const { clock } = useServices();
   const formatter = useFormatter();
   const now = useNow();
-  const isFuture = value !== null && value > clock.getTime();
+  const isFuture = value !== null && value > now;
   const time = joinFacts([
     formatter.formatDayAndTime(value ?? now, now),
     isFuture && t("timeline.scheduled"),

@@ -1,6 +1,6 @@
 import { MAX_SEARCH_RESULTS, type Topic } from "@meantime/domain";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, type ReactElement, useEffect, useMemo, useRef } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -46,14 +46,10 @@ function TruncationNotice(): ReactElement {
   );
 }
 
-export const SearchResultList = memo(function SearchResultList({
-  results,
-}: {
-  results: SearchResults;
-}): ReactElement {
+export function SearchResultList({ results }: { results: SearchResults }): ReactElement {
   const { t } = useTranslation("search");
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const items = useMemo(() => buildListItems(results), [results]);
+  const items = buildListItems(results);
   const { query } = results;
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: each new search starts at the top
@@ -90,4 +86,4 @@ export const SearchResultList = memo(function SearchResultList({
       contentContainerStyle={useScrollPadding()}
     />
   );
-});
+}

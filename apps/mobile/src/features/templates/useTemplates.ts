@@ -4,7 +4,6 @@ import {
   type Template,
   type TopicDraft,
 } from "@meantime/domain";
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../state/servicesContext";
@@ -34,24 +33,22 @@ export function useTemplates(): LocalizedTemplate[] {
   const { t } = useTranslation("templates");
   const { device } = useServices();
 
-  return useMemo(() => {
-    const { usesUsMeasurements, currencySymbol } = device.getLocale();
-    const getUnitText = (unit: Template["unit"]): string => {
-      if (unit === null) return "";
-      return unit === "currency" ? currencySymbol : t(`units.${unit}`);
-    };
-    return listTemplates(usesUsMeasurements).map(({ key, group, colorName, unit, ...fields }) => ({
-      key,
-      group,
-      draft: {
-        ...BLANK_TOPIC_DRAFT,
-        ...fields,
-        name: t(`names.${key}`),
-        color: getStoredColor(colorName),
-        unit: getUnitText(unit),
-        noteOptional: fields.recordType === "numberNote",
-        templateKey: key,
-      },
-    }));
-  }, [device, t]);
+  const { usesUsMeasurements, currencySymbol } = device.getLocale();
+  const getUnitText = (unit: Template["unit"]): string => {
+    if (unit === null) return "";
+    return unit === "currency" ? currencySymbol : t(`units.${unit}`);
+  };
+  return listTemplates(usesUsMeasurements).map(({ key, group, colorName, unit, ...fields }) => ({
+    key,
+    group,
+    draft: {
+      ...BLANK_TOPIC_DRAFT,
+      ...fields,
+      name: t(`names.${key}`),
+      color: getStoredColor(colorName),
+      unit: getUnitText(unit),
+      noteOptional: fields.recordType === "numberNote",
+      templateKey: key,
+    },
+  }));
 }

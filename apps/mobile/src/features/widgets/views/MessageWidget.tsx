@@ -1,3 +1,5 @@
+"use no memo";
+
 import { i18n, joinFacts } from "@meantime/i18n";
 import type { ReactElement } from "react";
 

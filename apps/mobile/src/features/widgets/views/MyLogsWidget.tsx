@@ -1,3 +1,5 @@
+"use no memo";
+
 import type { Topic } from "@meantime/domain";
 import { i18n } from "@meantime/i18n";
 import type { ReactElement } from "react";

@@ -1,3 +1,5 @@
+"use no memo";
+
 import { isRightToLeft } from "@meantime/i18n";
 import type { ReactElement } from "react";
 import { TextWidget } from "react-native-android-widget";

@@ -1,3 +1,5 @@
+"use no memo";
+
 import type { Topic } from "@meantime/domain";
 import type { ReactElement, ReactNode } from "react";
 import { FlexWidget, SvgWidget } from "react-native-android-widget";

@@ -5,7 +5,8 @@ import type { TextContext } from "../widgetTexts";
 
 /**
  * Passed as a prop because the library calls widget components as plain functions: they cannot use
- * hooks or fragments, or return null. Sizes are in dp.
+ * hooks or fragments, or return null, and "use no memo" keeps the React Compiler from adding hooks.
+ * Sizes are in dp.
  */
 export type WidgetContext = TextContext & { scheme: ColorScheme; width: number; height: number };
 
