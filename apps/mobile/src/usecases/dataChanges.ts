@@ -21,9 +21,8 @@ export function updateWidgets({ widgetUpdater, logError }: AppServices): Promise
 export async function publishDataChange(services: AppServices): Promise<void> {
   const { clock, logError } = services;
   useClockStore.setState({ now: clock.getTime() });
-  // Screens come first, because all three share the database's queue.
-  await refetchQueries();
   await Promise.all([
+    refetchQueries(),
     reconcileReminders(services).catch((error) => logError("reconcileReminders failed", error)),
     updateWidgets(services),
   ]);
