@@ -31,7 +31,7 @@ export function createDurationFormatter(language: Language, t: TFunction): Durat
     minutes: memoize((value) => t("duration.minutes", { value })),
   };
   const spokenFormatters: PartFormatters = {
-    days: memoize((count) => t("dayCount", { count })),
+    days: memoize((count) => t("duration.spokenDays", { count })),
     hours: memoize((count) => t("duration.spokenHours", { count })),
     minutes: memoize((count) => t("duration.spokenMinutes", { count })),
   };

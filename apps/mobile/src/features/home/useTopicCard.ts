@@ -62,7 +62,7 @@ export function useTopicCard({
         : null,
     reminderProgress,
     spokenSummary: joinFacts([
-      t("common:ago", { duration: formatter.formatSpokenDuration(elapsedMs) }),
+      t("common:spokenAgo", { duration: formatter.formatSpokenDuration(elapsedMs) }),
       detail,
       overdueMs !== null &&
         t("home.overdue", { duration: formatter.formatSpokenDuration(overdueMs) }),

@@ -2,6 +2,7 @@ import { joinFacts } from "@meantime/i18n";
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
@@ -35,7 +36,9 @@ export function ReportFooter({ form }: { form: ReportForm }): ReactElement {
   const isBusy = form.progress !== null;
   return (
     <>
-      <ReportStatus form={form} />
+      <View className="min-h-7 justify-center">
+        <ReportStatus form={form} />
+      </View>
       <Button
         icon={FileText}
         label={t(isBusy ? "export.preparing" : "form.create")}

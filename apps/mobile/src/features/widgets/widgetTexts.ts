@@ -62,7 +62,7 @@ export function describeLastLog(
     spokenSummary: joinFacts([
       topic.name,
       figure ? joinFigure(figure) : note,
-      t("ago", { duration: formatter.formatSpokenDuration(shownMs) }),
+      t("spokenAgo", { duration: formatter.formatSpokenDuration(shownMs) }),
       dayAndTime,
     ]),
   };

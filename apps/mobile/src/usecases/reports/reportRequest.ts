@@ -7,7 +7,14 @@ const MAX_REPORT_DAYS = 366;
 /** About 450 pages, which the phone's web view has to lay out at once. */
 export const MAX_REPORT_RECORDS = 20_000;
 
-export const PERIOD_PRESETS = ["last7Days", "last30Days", "thisMonth", "thisYear"] as const;
+export const PERIOD_PRESETS = [
+  "last7Days",
+  "last30Days",
+  "thisMonth",
+  "thisYear",
+  "last12Months",
+  "lastYear",
+] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 /** Any time in each of the two days. Both days are included. */
@@ -17,15 +24,18 @@ export type ReportRequest = ReportPeriod & { topicIds: string[] };
 export type PeriodErrorCode = "startAfterEnd" | "rangeTooLong";
 export type ReportErrorCode = PeriodErrorCode | "noTopic" | "tooManyLogs";
 
-/** Every preset ends today. */
 export function getPresetPeriod(preset: PeriodPreset, now: number): ReportPeriod {
+  const yearStart = getPeriodRange("year", now, "mon").start;
   const firstDays: Record<PeriodPreset, number> = {
     last7Days: getDayStart(now, -6),
     last30Days: getDayStart(now, -29),
     thisMonth: getPeriodRange("month", now, "mon").start,
-    thisYear: getPeriodRange("year", now, "mon").start,
+    thisYear: yearStart,
+    last12Months: getDayStart(now, -364),
+    lastYear: getPeriodRange("year", now, "mon", -1).start,
   };
-  return { firstDay: firstDays[preset], lastDay: getDayStart(now) };
+  const lastDay = preset === "lastYear" ? getDayStart(yearStart, -1) : getDayStart(now);
+  return { firstDay: firstDays[preset], lastDay };
 }
 
 export function getReportRange({ firstDay, lastDay }: ReportPeriod): TimeRange {

@@ -16,10 +16,17 @@ it.each([
   ["last30Days", "2027-03-07"],
   ["thisMonth", "2027-04-01"],
   ["thisYear", "2027-01-01"],
+  ["last12Months", "2026-04-06"],
 ])("the preset %s runs from %s to today", (preset, expectedFirstDay) => {
   const { firstDay, lastDay } = getPresetPeriod(preset, parseLocalTime("2027-04-05 00:10"));
 
   expect([firstDay, lastDay].map(formatFileDate)).toEqual([expectedFirstDay, "2027-04-05"]);
+});
+
+it("the preset lastYear covers the whole previous year", () => {
+  const { firstDay, lastDay } = getPresetPeriod("lastYear", parseLocalTime("2029-01-01 00:10"));
+
+  expect([firstDay, lastDay].map(formatFileDate)).toEqual(["2028-01-01", "2028-12-31"]);
 });
 
 it.each([
