@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, SvgXml } from "react-native-svg";
 
-import { createTopicIconSvg } from "../theme/topicIcons";
+import { createIconSvg } from "../theme/iconSvg";
+import { getTopicIcon } from "../theme/topicIcons";
 import { useColors, useTopicPalette } from "../theme/useTheme";
 
 type ProgressRingProps = { size: number; progress: number; color: string };
@@ -46,7 +47,7 @@ export function TopicIcon({ topic, size = 44, progress }: TopicIconProps): React
         className="items-center justify-center rounded-full"
         style={{ width: discSize, height: discSize, backgroundColor: tint }}
       >
-        <SvgXml xml={createTopicIconSvg(topic.icon, solid, Math.round(size * 0.23) * 2)} />
+        <SvgXml xml={createIconSvg(getTopicIcon(topic.icon), solid, Math.round(size * 0.23) * 2)} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { buildLucideSvg } from "@lucide/icons/build";
+import type { LucideIconData } from "@lucide/icons";
 import activity from "@lucide/icons/icons/activity";
 import apple from "@lucide/icons/icons/apple";
 import baby from "@lucide/icons/icons/baby";
@@ -133,9 +133,7 @@ function isTopicIconName(name: string): name is TopicIconName {
 export const TOPIC_ICON_NAMES = Object.keys(TOPIC_ICONS).filter(isTopicIconName);
 export const DEFAULT_TOPIC_ICON: TopicIconName = "timer";
 
-/** SVG markup, which screens, widgets and the PDF can all draw. An unknown `name` is the default. */
-export function createTopicIconSvg(name: string, color: string, size: number): string {
-  const icon = TOPIC_ICONS[isTopicIconName(name) ? name : DEFAULT_TOPIC_ICON];
-  // SvgXml would pass `key` and `class` on as React props, which React rejects.
-  return buildLucideSvg(icon, { color, size }).replace(/ (key|class)="[^"]*"/g, "");
+/** An unknown `name` is the default icon. */
+export function getTopicIcon(name: string): LucideIconData {
+  return TOPIC_ICONS[isTopicIconName(name) ? name : DEFAULT_TOPIC_ICON];
 }

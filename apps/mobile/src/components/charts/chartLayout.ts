@@ -1,8 +1,8 @@
+import { estimateTextWidth } from "../../theme/textMetrics";
 import { TEXT_VARIANTS } from "../../theme/typography";
 
 const MAX_LABEL_COUNT = 7;
 const LABEL_GAP = 6;
-const FIRST_FULL_WIDTH_CODE_POINT = 0x2e80;
 
 /** An axis label and its box, from the edge of the plot at which the first point is. */
 export type AxisLabel = { index: number; text: string; offset: number; width: number };
@@ -10,14 +10,8 @@ export type AxisLabel = { index: number; text: string; offset: number; width: nu
 /** An upper estimate of the width of the widest of `texts` in the "axis" variant. */
 export function estimateAxisLabelWidth(texts: string[], fontScale: number): number {
   const { fontSize, maxScale } = TEXT_VARIANTS.axis;
-  const getEmWidth = (character: string): number => {
-    if (/[\s.,:]/.test(character)) return 0.3;
-    return character.charCodeAt(0) >= FIRST_FULL_WIDTH_CODE_POINT ? 1 : 0.66;
-  };
-  const emWidths = texts.map((text) =>
-    [...text].reduce((total, character) => total + getEmWidth(character), 0),
-  );
-  return Math.ceil((Math.max(0, ...emWidths) + 0.2) * fontSize * Math.min(fontScale, maxScale));
+  const scaledFontSize = fontSize * Math.min(fontScale, maxScale);
+  return Math.ceil(Math.max(0, ...texts.map((text) => estimateTextWidth(text, scaledFontSize))));
 }
 
 type LabelOptions = {

@@ -91,7 +91,7 @@ if (Platform.OS === "ios") {
     await pressControl("Coffee", "radio");
     await pressControl("Save");
 
-    expect(listDrawnProps("text")).toEqual(["Coffee", "No logs yet"]);
+    expect(listDrawnProps("text")).toEqual(["Coffee", "No logs yet", "+\u00a0Add a log"]);
     expect(nativeModule.finishWidgetConfiguration.mock.calls).toEqual([[7, "ok"]]);
   });
 
@@ -137,8 +137,8 @@ if (Platform.OS === "ios") {
     await updateSettings(services, { theme });
     await waitForIdle();
 
-    const backgrounds = ["light", "dark"].flatMap((scheme) =>
-      listDrawnProps("backgroundColor", scheme),
+    const backgrounds = ["light", "dark"].map(
+      (scheme) => listDrawnProps("backgroundColor", scheme)[0],
     );
     expect(backgrounds).toEqual(expected);
   });
@@ -152,7 +152,12 @@ if (Platform.OS === "ios") {
     services.clock = { getTime: () => parseLocalTime("2027-01-18 00:10") };
     await runTask("WIDGET_UPDATE");
 
-    expect(listDrawnProps("text")).toEqual(["Water", "18 Jan – 24 Jan", "No logs this week"]);
+    expect(listDrawnProps("text")).toEqual([
+      "Water",
+      "18 Jan – 24 Jan",
+      "No logs this week",
+      ..."MTWTFSS",
+    ]);
   });
 
   it("redraws after a write", async () => {

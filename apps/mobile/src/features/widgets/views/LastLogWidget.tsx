@@ -31,7 +31,7 @@ export function LastLogWidget({
   context,
   content: { topic, lastRecord },
 }: LastLogWidgetProps): ReactElement {
-  const t = i18n.getFixedT(context.settings.language, ["common", "widgets"]);
+  const t = i18n.getFixedT(context.settings.language, ["common", "statistics", "widgets"]);
   const isCompact = context.height < COMPACT_BELOW_HEIGHT;
   const contentWidth = context.width - 2 * HORIZONTAL_PADDING;
   const cardStyle = { paddingHorizontal: HORIZONTAL_PADDING, paddingVertical: isCompact ? 10 : 14 };
@@ -40,6 +40,7 @@ export function LastLogWidget({
 
   if (!lastRecord) {
     const label = joinFacts([t("noLogsYet"), t("widgets:logTopic", { name: topic.name })]);
+    const addLogText = `+\u00a0${t("statistics:addLog")}`;
     return (
       <WidgetCard
         context={context}
@@ -48,7 +49,19 @@ export function LastLogWidget({
       >
         {header}
         <WidgetColumn context={context} style={BODY_STYLE}>
-          <WidgetText context={context} text={t("noLogsYet")} fontSize={15} maxLines={2} />
+          <WidgetText
+            context={context}
+            text={t("noLogsYet")}
+            fontSize={isCompact ? 13 : 15}
+            maxLines={2}
+          />
+          <WidgetText
+            context={context}
+            text={addLogText}
+            fontSize={fitWidgetFontSize(addLogText, contentWidth, 15)}
+            weight="semibold"
+            color={solid}
+          />
         </WidgetColumn>
       </WidgetCard>
     );

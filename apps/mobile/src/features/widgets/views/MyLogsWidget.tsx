@@ -7,10 +7,11 @@ import { FlexWidget } from "react-native-android-widget";
 
 import { createAddRecordUrl } from "../../../app/links";
 import { getTopicPalette } from "../../../theme/topicColors";
+import { getTopicIcon } from "../../../theme/topicIcons";
 import type { MyLogsContent } from "../../../usecases/widgets/widgetContent";
+import { WidgetIcon } from "./WidgetIcon";
 import { createLinkProps, WidgetCard, WidgetRow } from "./WidgetLayout";
 import { WidgetText } from "./WidgetText";
-import { WidgetTopicIcon } from "./WidgetTopicHeader";
 import { toHexColor, type WidgetContext } from "./widgetContext";
 
 const COMPACT_BELOW_HEIGHT = 84;
@@ -21,7 +22,7 @@ type TopicButtonProps = { context: WidgetContext; topic: Topic; fontSize: number
 
 function TopicButton({ context, topic, fontSize }: TopicButtonProps): ReactElement {
   const t = i18n.getFixedT(context.settings.language, "widgets");
-  const { solid, tint } = getTopicPalette(topic.color, context.scheme);
+  const palette = getTopicPalette(topic.color, context.scheme);
   const isCompact = context.height < COMPACT_BELOW_HEIGHT;
   return (
     <FlexWidget
@@ -35,16 +36,16 @@ function TopicButton({ context, topic, fontSize }: TopicButtonProps): ReactEleme
         flexGap: isCompact ? 1 : 4,
         paddingHorizontal: 4,
         borderRadius: 16,
-        backgroundColor: toHexColor(tint),
+        backgroundColor: toHexColor(palette.tint),
       }}
     >
-      <WidgetTopicIcon context={context} topic={topic} size={isCompact ? 18 : 26} />
+      <WidgetIcon icon={getTopicIcon(topic.icon)} palette={palette} size={isCompact ? 18 : 26} />
       <WidgetText
         context={context}
         text={`+\u00a0${topic.name}`}
         fontSize={fontSize}
         weight="semibold"
-        color={solid}
+        color={palette.solid}
         maxLines={context.height < TWO_LINES_FROM_HEIGHT ? 1 : 2}
         isCentered
       />

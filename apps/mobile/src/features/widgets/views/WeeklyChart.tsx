@@ -5,16 +5,12 @@ import type { ReactElement } from "react";
 import { FlexWidget } from "react-native-android-widget";
 
 import { COLORS } from "../../../theme/colors";
+import { estimateTextWidth } from "../../../theme/textMetrics";
 import { getTopicPalette } from "../../../theme/topicColors";
 import type { WeeklyContent } from "../../../usecases/widgets/widgetContent";
 import { WidgetRow } from "./WidgetLayout";
 import { WidgetText } from "./WidgetText";
-import {
-  estimateWidgetTextWidth,
-  fitWidgetFontSize,
-  toHexColor,
-  type WidgetContext,
-} from "./widgetContext";
+import { fitWidgetFontSize, toHexColor, type WidgetContext } from "./widgetContext";
 
 /** Heights are layout weights, which Android truncates to integers. */
 const WEIGHT_SCALE = 1000;
@@ -45,9 +41,9 @@ export function WeeklyChart({
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.62);
   const fontSize = Math.min(...dayLabels.map((label) => fitWidgetFontSize(label, columnWidth, 12)));
   // A truncated number would read as a different one.
-  const hasLabels = dayLabels.every(
-    (label) => estimateWidgetTextWidth(label, fontSize) <= columnWidth,
-  );
+  const hasLabels =
+    dayLabels.some(Boolean) &&
+    dayLabels.every((label) => estimateTextWidth(label, fontSize) <= columnWidth);
 
   const totals = days.map((day) => day.total ?? 0);
   const largestMagnitude = Math.max(...totals.map(Math.abs)) || 1;

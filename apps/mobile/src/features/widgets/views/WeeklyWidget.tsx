@@ -49,26 +49,20 @@ export function WeeklyWidget({ context, content }: WeeklyWidgetProps): ReactElem
           )
         }
       />
-      {content.week.recordCount > 0 ? (
-        <WeeklyChart
-          context={context}
-          content={content}
-          dayLabels={dayLabels}
-          width={contentWidth}
-        />
-      ) : (
+      {content.week.recordCount === 0 && (
         <FlexWidget
           style={{
             width: "match_parent",
             height: 0,
             flex: 1,
             alignItems: "center",
-            justifyContent: "center",
+            justifyContent: "flex-end",
           }}
         >
           <WidgetText context={context} text={t("noLogsThisWeek")} fontSize={15} />
         </FlexWidget>
       )}
+      <WeeklyChart context={context} content={content} dayLabels={dayLabels} width={contentWidth} />
     </WidgetCard>
   );
 }

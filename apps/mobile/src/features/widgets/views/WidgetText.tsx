@@ -5,15 +5,11 @@ import type { ReactElement } from "react";
 import { TextWidget } from "react-native-android-widget";
 
 import { COLORS } from "../../../theme/colors";
+import { estimateTextWidth } from "../../../theme/textMetrics";
 import { type FontWeight, getFontStyle } from "../../../theme/typography";
 import type { Figure } from "../widgetTexts";
 import { WidgetRow } from "./WidgetLayout";
-import {
-  estimateWidgetTextWidth,
-  fitWidgetFontSize,
-  toHexColor,
-  type WidgetContext,
-} from "./widgetContext";
+import { fitWidgetFontSize, toHexColor, type WidgetContext } from "./widgetContext";
 
 type WidgetTextProps = {
   context: WidgetContext;
@@ -71,9 +67,8 @@ export function WidgetFigure({
   maxFontSize,
 }: WidgetFigureProps): ReactElement {
   const unitFontSize = fitWidgetFontSize(unit, maxWidth * 0.45, maxFontSize > 24 ? 16 : 13);
-  const widthBesideUnit = maxWidth - FIGURE_GAP - estimateWidgetTextWidth(unit, unitFontSize);
-  const hasUnit =
-    unit !== "" && estimateWidgetTextWidth(number, MIN_NUMBER_FONT_SIZE) <= widthBesideUnit;
+  const widthBesideUnit = maxWidth - FIGURE_GAP - estimateTextWidth(unit, unitFontSize);
+  const hasUnit = unit !== "" && estimateTextWidth(number, MIN_NUMBER_FONT_SIZE) <= widthBesideUnit;
   return (
     <WidgetRow context={context} style={{ flexGap: FIGURE_GAP }}>
       <WidgetText

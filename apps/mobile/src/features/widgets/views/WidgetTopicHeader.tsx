@@ -2,29 +2,14 @@
 
 import type { Topic } from "@meantime/domain";
 import type { ReactElement, ReactNode } from "react";
-import { FlexWidget, SvgWidget } from "react-native-android-widget";
 
 import { COLORS } from "../../../theme/colors";
 import { getTopicPalette } from "../../../theme/topicColors";
-import { createTopicIconSvg } from "../../../theme/topicIcons";
+import { getTopicIcon } from "../../../theme/topicIcons";
+import { WidgetIconDisc } from "./WidgetIcon";
 import { WidgetColumn, WidgetRow } from "./WidgetLayout";
 import { WidgetText } from "./WidgetText";
-import { toHexColor, type WidgetContext } from "./widgetContext";
-
-/** AndroidSVG takes the size of the markup as pixels; the view then scales the picture to fit. */
-const SVG_SIZE = 96;
-
-type WidgetTopicIconProps = { context: WidgetContext; topic: Topic; size: number };
-
-export function WidgetTopicIcon({ context, topic, size }: WidgetTopicIconProps): ReactElement {
-  const { solid } = getTopicPalette(topic.color, context.scheme);
-  return (
-    <SvgWidget
-      svg={createTopicIconSvg(topic.icon, solid, SVG_SIZE)}
-      style={{ width: size, height: size }}
-    />
-  );
-}
+import type { WidgetContext } from "./widgetContext";
 
 type WidgetTopicHeaderProps = {
   context: WidgetContext;
@@ -41,24 +26,16 @@ export function WidgetTopicHeader({
   caption,
   trailing,
 }: WidgetTopicHeaderProps): ReactElement {
-  const discSize = isCompact ? 22 : 32;
   return (
     <WidgetRow
       context={context}
       style={{ width: "match_parent", alignItems: "center", flexGap: isCompact ? 6 : 8 }}
     >
-      <FlexWidget
-        style={{
-          width: discSize,
-          height: discSize,
-          borderRadius: discSize / 2,
-          alignItems: "center",
-          justifyContent: "center",
-          backgroundColor: toHexColor(getTopicPalette(topic.color, context.scheme).tint),
-        }}
-      >
-        <WidgetTopicIcon context={context} topic={topic} size={isCompact ? 14 : 18} />
-      </FlexWidget>
+      <WidgetIconDisc
+        icon={getTopicIcon(topic.icon)}
+        palette={getTopicPalette(topic.color, context.scheme)}
+        size={isCompact ? 22 : 32}
+      />
       <WidgetColumn context={context} style={{ width: 0, flex: 1 }}>
         <WidgetText
           context={context}

@@ -1,6 +1,7 @@
 import type { HexColor } from "react-native-android-widget";
 
 import type { ColorScheme } from "../../../theme/colors";
+import { fitFontSize } from "../../../theme/textMetrics";
 import type { TextContext } from "../widgetTexts";
 
 /**
@@ -15,17 +16,9 @@ export function toHexColor(color: string): HexColor {
   return `#${color.slice(1)}`;
 }
 
-/** The average width of a character relative to the font size, with a margin. */
-const CHARACTER_WIDTH_EM = 0.56;
 const MIN_FONT_SIZE = 9;
-
-export function estimateWidgetTextWidth(text: string, fontSize: number): number {
-  // A character of a CJK script is about as wide as two others.
-  return text.replace(/[\u2e80-\uffff]/g, "  ").length * fontSize * CHARACTER_WIDTH_EM;
-}
 
 /** The largest size up to `maxFontSize` at which `text` is expected to fit `width`. */
 export function fitWidgetFontSize(text: string, width: number, maxFontSize: number): number {
-  const fittingSize = Math.floor(width / estimateWidgetTextWidth(text, 1));
-  return Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, fittingSize));
+  return Math.max(MIN_FONT_SIZE, Math.floor(fitFontSize(text, maxFontSize, width)));
 }

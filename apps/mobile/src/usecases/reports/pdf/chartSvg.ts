@@ -1,10 +1,10 @@
 import { getAxisRatio, type TimeRange } from "@meantime/domain";
 
 import { blendColors, COLORS } from "../../../theme/colors";
+import { estimateTextWidth } from "../../../theme/textMetrics";
 import type { Chart, TimeLabel } from "./chartModels";
 import { escapeHtml } from "./html";
 import { CAPTION_FONT_SIZE } from "./layout";
-import { estimateTextWidth } from "./textMetrics";
 
 /** The rectangle that data is drawn in, and the days that its width stands for. */
 export type Plot = Record<"left" | "right" | "top" | "bottom", number> & {

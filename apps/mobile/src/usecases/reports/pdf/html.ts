@@ -1,4 +1,4 @@
-import { fitFontSize } from "./textMetrics";
+import { fitFontSize } from "../../../theme/textMetrics";
 
 const ENTITIES: Record<string, string> = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;" };
 

@@ -1,5 +1,5 @@
+import { estimateLineCount } from "../../../theme/textMetrics";
 import { FONT_SIZE } from "./layout";
-import { estimateLineCount } from "./textMetrics";
 
 /** As much of a note as one table row holds. */
 export type NoteSegment = { text: string; lineCount: number };

@@ -1,10 +1,10 @@
 import { getDayStart, isScheduled } from "@meantime/domain";
 
+import { estimateLineCount, estimateTextWidth } from "../../../theme/textMetrics";
 import type { ExportContext } from "../exportContext";
 import type { TopicData } from "../topicData";
 import { escapeHtml, renderText } from "./html";
 import { CELL_PADDING, FONT_SIZE } from "./layout";
-import { estimateLineCount, estimateTextWidth } from "./textMetrics";
 
 type Field = "date" | "time" | "value" | "interval";
 

@@ -1,5 +1,6 @@
 import { isRightToLeft, joinFacts } from "@meantime/i18n";
 
+import { estimateLineCount } from "../../../theme/textMetrics";
 import type { ExportContext } from "../exportContext";
 import { countPeriodDays, type ReportPeriod } from "../reportRequest";
 import type { TopicData } from "../topicData";
@@ -9,7 +10,6 @@ import { type Block, paginateBlocks, renderBlocks } from "./pagination";
 import { createRecordRows } from "./recordTable";
 import { createStylesheet } from "./stylesheet";
 import { createSummaryRows } from "./summaryTable";
-import { estimateLineCount } from "./textMetrics";
 import { createTopicOverview } from "./topicOverview";
 import { createTrendRows } from "./trendTable";
 

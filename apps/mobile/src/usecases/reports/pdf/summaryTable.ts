@@ -1,11 +1,12 @@
+import { createIconSvg } from "../../../theme/iconSvg";
+import { estimateLineCount } from "../../../theme/textMetrics";
 import { getTopicPalette } from "../../../theme/topicColors";
-import { createTopicIconSvg } from "../../../theme/topicIcons";
+import { getTopicIcon } from "../../../theme/topicIcons";
 import type { ExportContext } from "../exportContext";
 import type { TopicData } from "../topicData";
 import { escapeHtml, renderText } from "./html";
 import * as layout from "./layout";
 import type { Block, Table } from "./pagination";
-import { estimateLineCount } from "./textMetrics";
 import { formatMetric, formatSumOrChange } from "./topicFigures";
 import { MISSING_VALUE } from "./topicOverview";
 
@@ -86,7 +87,11 @@ export function createSummaryRows(
       countCellLines(name, nameWidth),
       ...cells.map(({ text, width }) => countCellLines(text, width)),
     );
-    const iconSvg = createTopicIconSvg(icon, getTopicPalette(color, "light").solid, ICON_SIZE);
+    const iconSvg = createIconSvg(
+      getTopicIcon(icon),
+      getTopicPalette(color, "light").solid,
+      ICON_SIZE,
+    );
     return {
       html: `<tr>
         <td><div class="withIcon">${iconSvg}${renderText("div", "strong userText", name)}</div></td>

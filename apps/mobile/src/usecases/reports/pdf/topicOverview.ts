@@ -1,5 +1,6 @@
+import { createIconSvg } from "../../../theme/iconSvg";
 import { getTopicPalette } from "../../../theme/topicColors";
-import { createTopicIconSvg } from "../../../theme/topicIcons";
+import { getTopicIcon } from "../../../theme/topicIcons";
 import type { ExportContext } from "../exportContext";
 import type { TopicData } from "../topicData";
 import { renderFittedText, renderText } from "./html";
@@ -21,7 +22,7 @@ const VALUE_FIT = { maxFontSize: 17, width: FIGURE_TEXT_WIDTH };
 function renderHeading({ topic }: TopicData): string {
   const { solid, tint } = getTopicPalette(topic.color, "light");
   return `<div class="topicHeading withIcon">
-    <div class="topicIcon" style="background:${tint}">${createTopicIconSvg(topic.icon, solid, 20)}</div>
+    <div class="topicIcon" style="background:${tint}">${createIconSvg(getTopicIcon(topic.icon), solid, 20)}</div>
     ${renderFittedText("h2", "userText", topic.name, NAME_FIT)}
   </div>`;
 }

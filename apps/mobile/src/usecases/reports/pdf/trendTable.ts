@@ -1,3 +1,4 @@
+import { estimateLineCount } from "../../../theme/textMetrics";
 import type { ExportContext } from "../exportContext";
 import type { TopicData } from "../topicData";
 import { type Chart, createDailyChart, listTimeLabels, type TimeLabel } from "./chartModels";
@@ -13,7 +14,6 @@ import {
 import { renderFittedText, renderText } from "./html";
 import * as layout from "./layout";
 import type { Block, Table } from "./pagination";
-import { estimateLineCount } from "./textMetrics";
 
 const LABEL_COLUMN_WIDTH = 176;
 const LABEL_WIDTH = LABEL_COLUMN_WIDTH - 2 * layout.CELL_PADDING;

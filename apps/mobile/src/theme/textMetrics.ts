@@ -1,15 +1,19 @@
-// The report is paginated before any font is available to measure with, and the phone chooses the
-// fallback fonts. These estimates are therefore upper bounds: a page may end early, never late.
+// Chart labels, widgets and the report's pages are laid out before their text can be measured, and
+// the phone chooses the fallback fonts. These estimates are therefore upper bounds.
 
 /** Widths in em. The first matching pattern applies. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
   // Direction marks and isolates.
   [/[\u200e\u200f\u2066-\u2069]/, 0],
-  [/[ !'.,:;ijl|]/, 0.32],
+  [/[ \u00a0\u202f!'.,:;ijl|]/, 0.32],
   [/[-()/frt]/, 0.46],
   [/[mwMW@%&æœÆŒжмфшщыюЖМФШЩЫЮ]/, 1.04],
-  [/[a-z\d]/, 0.63],
+  [/[a-z\d+−–]/, 0.63],
   [/[à-ÿа-џ]/, 0.68],
+  // The narrowest and the widest Arabic letters.
+  [/[اأإآ]/, 0.32],
+  [/[دذرزو]/, 0.56],
+  [/[سشصض]/, 1.4],
   // Other Latin, Greek and Cyrillic letters, and Arabic.
   [/[\t-\u052f\u0600-\u06ff\u1e00-\u1eff]/, 0.84],
   // Devanagari and Thai, in which many code points have no width of their own.
