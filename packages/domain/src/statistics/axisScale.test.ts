@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { DAY_MS, HOUR_MS } from "../periods";
-import { getAxisScale } from "./axisScale";
+import { getAxisScale, getTickMultiplier } from "./axisScale";
 
 describe("getAxisScale", () => {
   it.each([
@@ -57,5 +57,18 @@ describe("getAxisScale", () => {
       ),
       { seed: 20270114, numRuns: 2000 },
     );
+  });
+});
+
+describe("getTickMultiplier", () => {
+  it.each([
+    ["thousands", [0, 780_000], 1],
+    ["millions", [0, 48_000_000], 1_000_000],
+    ["negative billions", [-2_000_000_000, 0], 1_000_000_000],
+    ["a level whose ticks differ only in their last digits", [1_234_560, 1_234_590], 1],
+  ])("scales an axis of %s", (_, values, expectedMultiplier) => {
+    const scale = getAxisScale(values, { includesZero: false });
+
+    expect(getTickMultiplier(scale)).toBe(expectedMultiplier);
   });
 });

@@ -70,6 +70,14 @@ export function getAxisScale(
   };
 }
 
+/** The power of 1,000 to divide the tick labels of an axis in the millions by, if that shortens them. */
+export function getTickMultiplier({ min, max, ticks }: AxisScale): number {
+  const magnitude = Math.max(-min, max);
+  const multiplier = 1000 ** Math.floor(Math.log10(magnitude) / 3);
+  const hasShortTicks = ticks.every((tick) => tick % (multiplier / 100) === 0);
+  return magnitude >= 1_000_000 && hasShortTicks ? multiplier : 1;
+}
+
 /** Where `value` lies on `scale`: 0 at `min`, 1 at `max`. */
 export function getAxisRatio({ min, max }: AxisScale, value: number): number {
   return (value - min) / (max - min);

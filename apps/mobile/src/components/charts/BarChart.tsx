@@ -12,12 +12,13 @@ import { useChartWidth } from "./useChartWidth";
 
 const MAX_LABELLED_BAR_COUNT = 7;
 
+/** Above each bar, or above the zero line for a negative one. */
 function ValueLabels({ plot }: { plot: Plot }): ReactElement[] {
   const { formatNumber } = useFormatter();
   const { values, scale, columnWidth, height } = plot;
   return values
     .map((value, column) => ({ value: value ?? 0, column }))
-    .filter(({ value }) => value > 0)
+    .filter(({ value }) => value !== 0)
     .map(({ value, column }) => (
       <AppText
         key={column}
@@ -29,7 +30,7 @@ function ValueLabels({ plot }: { plot: Plot }): ReactElement[] {
         style={{
           left: column * columnWidth,
           width: columnWidth,
-          bottom: getAxisRatio(scale, value) * height + 4,
+          bottom: getAxisRatio(scale, Math.max(0, value)) * height + 4,
         }}
       >
         {formatNumber(value)}
@@ -43,15 +44,13 @@ export function BarChart(chart: ChartProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { width, onLayout } = useChartWidth();
   const values = chart.points.map((point) => point.value ?? 0);
-  const highest = Math.max(...values);
+  const extent = { min: Math.min(0, ...values), max: Math.max(0, ...values) };
   const hasValueLabels =
-    !chart.isCompact &&
     values.length <= MAX_LABELLED_BAR_COUNT &&
-    highest > 0 &&
-    Math.min(...values) >= 0 &&
+    extent.min < extent.max &&
     estimateAxisLabelWidth(values.map(formatNumber), fontScale) <= width / values.length;
   const scale = hasValueLabels
-    ? { min: 0, max: highest, ticks: [] }
+    ? { ...extent, ticks: [] }
     : getAxisScale(values, { includesZero: true, quantity: chart.quantity });
 
   return (
@@ -62,7 +61,12 @@ export function BarChart(chart: ChartProps): ReactElement {
         scale={scale}
         renderMarks={(plot) => (
           <>
-            {hasValueLabels && <View className="absolute bottom-0 h-px w-full bg-outline" />}
+            {hasValueLabels && (
+              <View
+                className="absolute h-px w-full bg-outline"
+                style={{ bottom: getAxisRatio(scale, 0) * plot.height }}
+              />
+            )}
             <BarMarks plot={plot} palette={chart.palette} />
             {hasValueLabels && !plot.isReading && <ValueLabels plot={plot} />}
           </>

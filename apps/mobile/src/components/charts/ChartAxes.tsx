@@ -54,6 +54,16 @@ export function ValueAxis({ ticks, scale, height, labelWidth }: ValueAxisProps):
   );
 }
 
+/** The factor of the tick labels, above them. */
+export function AxisMultiplier({ text }: { text: string }): ReactElement {
+  const side = useIsRightToLeft() ? { left: 0 } : { right: 0 };
+  return (
+    <AppText aria-hidden variant="axis" tone="secondary" className="absolute top-0.5" style={side}>
+      {text}
+    </AppText>
+  );
+}
+
 export function PointAxis({ labels, width }: { labels: AxisLabel[]; width: number }): ReactElement {
   const isRightToLeft = useIsRightToLeft();
   return (

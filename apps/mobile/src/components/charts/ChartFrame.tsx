@@ -1,9 +1,9 @@
-import type { AxisScale } from "@meantime/domain";
+import { type AxisScale, getTickMultiplier } from "@meantime/domain";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { useIsRightToLeft } from "../../theme/useTheme";
-import { listTicks, PointAxis, TICK_GAP, ValueAxis } from "./ChartAxes";
+import { AxisMultiplier, listTicks, PointAxis, TICK_GAP, ValueAxis } from "./ChartAxes";
 import { ChartReadout } from "./ChartReadout";
 import { ChartTargets } from "./ChartTargets";
 import { estimateAxisLabelWidth, layOutAxisLabels } from "./chartLayout";
@@ -38,7 +38,9 @@ export function ChartFrame({ chart, width, scale, renderMarks }: ChartFrameProps
     (!onSelect || reading.index === highlightedIndex);
   const readIndex = isReadingCurrent ? reading.index : null;
 
-  const ticks = listTicks(scale, isCompact, formatTick);
+  const multiplier =
+    chart.quantity === "duration" || scale.ticks.length === 0 ? 1 : getTickMultiplier(scale);
+  const ticks = listTicks(scale, isCompact, (value) => formatTick(value / multiplier));
   const tickTexts = ticks.map((tick) => tick.text);
   const tickWidth =
     ticks.length === 0 ? 0 : estimateAxisLabelWidth(tickTexts, fontScale) + TICK_GAP;
@@ -101,6 +103,7 @@ export function ChartFrame({ chart, width, scale, renderMarks }: ChartFrameProps
           onDrag={readPointAt}
         />
       </View>
+      {multiplier > 1 && !readPoint && <AxisMultiplier text={`× ${formatTick(multiplier)}`} />}
       {readPoint && (
         <ChartReadout
           text={formatReading(readPoint)}

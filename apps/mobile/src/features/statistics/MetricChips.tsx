@@ -1,9 +1,9 @@
 import type { Metric } from "@meantime/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 
 import { Chip } from "../../components/Chip";
+import { ChipRow } from "../../components/ChipRow";
 
 const CHIP_LABEL_KEYS = {
   sum: "metrics.sum",
@@ -24,14 +24,7 @@ type MetricChipsProps = {
 export function MetricChips({ metrics, value, onChange }: MetricChipsProps): ReactElement {
   const { t } = useTranslation("statistics");
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t("metricChoice.label")}
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 grow-0"
-      contentContainerClassName="gap-2 px-4 py-1.5"
-    >
+    <ChipRow role="radiogroup" aria-label={t("metricChoice.label")}>
       {metrics.map((metric) => (
         <Chip
           key={metric}
@@ -41,6 +34,6 @@ export function MetricChips({ metrics, value, onChange }: MetricChipsProps): Rea
           onPress={() => onChange(metric)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }

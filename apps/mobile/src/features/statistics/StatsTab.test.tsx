@@ -52,6 +52,19 @@ describe("Stats tab", () => {
     ).toBeOnTheScreen();
   });
 
+  it("omits the comparison chart until an earlier period has a record", async () => {
+    await openTab("Stats", { "2027-01-11 08:00": 2 });
+    expect(screen.queryByRole("heading", { name: "Week by week" })).toBeNull();
+  });
+
+  it("keeps the current period in the comparison chart after a change of period length", async () => {
+    await openTab("Stats", { "2026-12-05 08:00": 40, "2027-01-11 08:00": 2 });
+    await pressControl("Month", "radio");
+    await pressControl("Previous period");
+    await pressControl("Year", "radio");
+    expect(screen.getByRole("button", { name: "2027 · 2 ml" })).toBeOnTheScreen();
+  });
+
   it("pages back no further than the first record", async () => {
     await openTab("Stats", { "2027-01-05 08:00": 40 });
     await pressControl("Previous period");
@@ -63,6 +76,12 @@ describe("Stats tab", () => {
     await openTab("Stats", weights, { cumulative: true, unit: "kg" });
     expect(screen.getByRole("radio", { name: "Last value" })).toBeChecked();
     expect(screen.getByText("−5.3 kg since first log")).toBeOnTheScreen();
+  });
+
+  it("opens a cumulative topic on the week of its last record", async () => {
+    const readings = { "2026-11-02 08:00": 100, "2027-01-08 08:00": 512 };
+    await openTab("Stats", readings, { cumulative: true });
+    expect(screen.getByText("+412 ml since first log")).toBeOnTheScreen();
   });
 
   it("rolls over to the new day", async () => {
@@ -118,14 +137,4 @@ describe("Interval tab", () => {
     );
     expect(screen.getByText("Next around 16:00")).toBeOnTheScreen();
   });
-});
-
-it("opens a cumulative topic on the week of its last record", async () => {
-  await openTab(
-    "Stats",
-    { "2026-11-02 08:00": 100, "2027-01-08 08:00": 512 },
-    { cumulative: true },
-  );
-
-  expect(screen.getByText("+412 ml since first log")).toBeOnTheScreen();
 });

@@ -1,4 +1,10 @@
-import { PERIOD_UNITS, type Topic } from "@meantime/domain";
+import {
+  getDayStart,
+  getPeriodRange,
+  PERIOD_UNITS,
+  type PeriodUnit,
+  type Topic,
+} from "@meantime/domain";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +12,7 @@ import { ScrollView, View } from "react-native";
 
 import { QueryView } from "../../components/QueryView";
 import { SegmentedControl } from "../../components/SegmentedControl";
+import { useClockStore } from "../../state/clockStore";
 import { ComparisonCard } from "./ComparisonCard";
 import { MetricChips } from "./MetricChips";
 import { NotEnoughLogs } from "./NotEnoughLogs";
@@ -19,6 +26,9 @@ export function StatsTab({ topic, lastLoggedAt }: StatsTabProps): ReactElement {
   const { t } = useTranslation(["statistics", "common"]);
   const tab = useStatsTab(topic, lastLoggedAt);
   const { metric } = tab;
+  const today = useClockStore(({ now }) => getDayStart(now));
+  const hasEarlierPeriod = (firstLoggedAt: number, unit: PeriodUnit): boolean =>
+    firstLoggedAt < getPeriodRange(unit, today, tab.selection.weekStart).start;
 
   return (
     <QueryView query={tab.periodQuery}>
@@ -38,20 +48,26 @@ export function StatsTab({ topic, lastLoggedAt }: StatsTabProps): ReactElement {
               value={tab.selection.unit}
               onChange={tab.selectUnit}
             />
-            <MetricChips metrics={tab.metrics} value={metric} onChange={tab.selectMetric} />
+            <View className="py-1.5">
+              {tab.metrics.length > 1 && (
+                <MetricChips metrics={tab.metrics} value={metric} onChange={tab.selectMetric} />
+              )}
+            </View>
             <View className="gap-2.5">
               <PeriodCard topic={topic} metric={metric} period={period} onMove={tab.movePeriod} />
-              <QueryView query={tab.comparisonQuery}>
-                {(comparison) => (
-                  <ComparisonCard
-                    topic={topic}
-                    metric={metric}
-                    comparison={comparison}
-                    selectedTime={tab.selection.time}
-                    onSelectTime={tab.selectTime}
-                  />
-                )}
-              </QueryView>
+              {hasEarlierPeriod(period.firstLoggedAt, period.unit) && (
+                <QueryView query={tab.comparisonQuery}>
+                  {(comparison) => (
+                    <ComparisonCard
+                      topic={topic}
+                      metric={metric}
+                      comparison={comparison}
+                      selectedTime={tab.selection.time}
+                      onSelectTime={tab.selectTime}
+                    />
+                  )}
+                </QueryView>
+              )}
             </View>
             <OverallPanel topic={topic} canLoad={tab.canLoadHistory} />
           </ScrollView>

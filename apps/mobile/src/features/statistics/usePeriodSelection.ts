@@ -22,6 +22,13 @@ export type PeriodControls = {
   movePeriod(offset: number): void;
 };
 
+/** Whether the comparison chart that ends at the given period contains `selectedTime`. */
+function isCompared({ unit, time, weekStart }: PeriodSelection, selectedTime: number): boolean {
+  return listComparisonRanges(unit, time, weekStart).some((range) =>
+    containsTime(range, selectedTime),
+  );
+}
+
 /** Starts on the week of `initialTime`, or on the current week when that is null or in it. */
 export function usePeriodSelection(initialTime: number | null): PeriodControls {
   const { weekStart } = useSettings();
@@ -46,17 +53,23 @@ export function usePeriodSelection(initialTime: number | null): PeriodControls {
     const lastInstant = getLastInstant(selectedTime);
     const time = lastInstant >= currentTime ? null : lastInstant;
     // The comparison chart stays still for as long as it contains the selected period.
-    const isCompared = listComparisonRanges(unit, comparisonSelection.time, weekStart).some(
-      (range) => containsTime(range, selectedTime),
-    );
-    setState({ unit, time, comparisonTime: isCompared ? state.comparisonTime : time });
+    const comparisonTime = isCompared(comparisonSelection, selectedTime)
+      ? state.comparisonTime
+      : time;
+    setState({ unit, time, comparisonTime });
+  }
+
+  function selectUnit(nextUnit: PeriodUnit): void {
+    const { time } = state;
+    const { now } = useClockStore.getState();
+    const isRecent = time === null || isCompared({ unit: nextUnit, time: now, weekStart }, time);
+    setState({ unit: nextUnit, time, comparisonTime: isRecent ? null : time });
   }
 
   return {
     selection,
     comparisonSelection,
-    selectUnit: (nextUnit) =>
-      setState({ unit: nextUnit, time: state.time, comparisonTime: state.time }),
+    selectUnit,
     selectTime,
     movePeriod: (offset) =>
       selectTime(getPeriodRange(unit, selection.time, weekStart, offset).start),
