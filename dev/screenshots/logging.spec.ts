@@ -18,6 +18,8 @@ defineScene("first topic", async ({ page, t, openPreview, findControl, captureSc
   await page.getByLabel(t("topics:editor.name"), { exact: true }).fill("");
   await page.getByLabel(t("topics:editor.defaultValue"), { exact: true }).fill("1.2.3");
   await findControl(t("actions.save")).click();
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, -400);
   await captureScreen("topic-editor-errors");
   await page.getByLabel(t("topics:editor.name"), { exact: true }).fill("Medication");
   await page.getByLabel(t("topics:editor.defaultValue"), { exact: true }).fill("1");
@@ -63,7 +65,8 @@ defineScene("timeline", async ({ page, t, openPreview, addData, findControl, cap
   await captureScreen("timeline-scheduled");
   await page.getByRole("button", { name: "330 ml" }).first().click();
   await captureScreen("record-edit");
-  await findControl(t("actions.close")).click();
+  await findControl(t("actions.save")).click();
+  await captureScreen("timeline-saved");
   await findControl(t("topics:editor.editTitle")).click();
   await findControl(t("topics:editor.delete")).click();
   await captureScreen("topic-delete");

@@ -16,11 +16,19 @@ import { TemplatePickerScreen } from "../features/templates/TemplatePickerScreen
 import { TopicDetailScreen } from "../features/topicDetail/TopicDetailScreen";
 import { TopicEditorScreen } from "../features/topicEditor/TopicEditorScreen";
 import { useServices } from "../state/servicesContext";
+import { useToastStore } from "../state/toastStore";
 import { useColors, useIsRightToLeft, useResolvedScheme } from "../theme/useTheme";
 import { LINKING } from "./links";
 import type { RootStackParamList } from "./routes";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const ROUTES_WITH_BOTTOM_BAR: (keyof RootStackParamList)[] = [
+  "TopicDetail",
+  "TopicEditor",
+  "Categories",
+  "Report",
+];
 
 function useNavigationTheme(): Theme {
   const { background, surface, text, border } = useColors();
@@ -38,7 +46,13 @@ export function RootNavigator(): ReactElement {
       direction={useIsRightToLeft() ? "rtl" : "ltr"}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={({ route }) => ({
+          focus: () =>
+            useToastStore.setState({ hasBottomBar: ROUTES_WITH_BOTTOM_BAR.includes(route.name) }),
+        })}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="TopicEditor" component={TopicEditorScreen} />
         <Stack.Screen name="ReorderTopics" component={ReorderTopicsScreen} />

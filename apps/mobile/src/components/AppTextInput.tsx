@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { cssInterop } from "nativewind";
-import { type ReactElement, useContext, useState } from "react";
+import { type ReactElement, useContext, useEffect, useRef, useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { useSettings } from "../state/settingsStore";
@@ -16,9 +16,16 @@ import { IsInSheetContext } from "./sheets/SheetContent";
 
 const SheetTextInput = cssInterop(BottomSheetTextInput, { className: "style" });
 
+/** Android does not open the keyboard for an input that is focused while its screen animates. */
+const FOCUS_DELAY_MS = 350;
+
+type FocusableInput = { focus(): void } | null | undefined;
+
 type AppTextInputProps = Omit<TextInputProps, "maxLength"> & {
   "aria-label": string;
-  ref?: (input: { focus(): void } | null | undefined) => void;
+  ref?: (input: FocusableInput) => void;
+  focusesOnOpen?: boolean;
+  hasError?: boolean;
   variant?: TextVariant;
   weight?: FontWeight;
   align?: "start" | "center";
@@ -35,6 +42,9 @@ export function AppTextInput({
   className = "",
   style,
   defaultValue,
+  focusesOnOpen,
+  hasError,
+  ref,
   ...inputProps
 }: AppTextInputProps): ReactElement {
   const colors = useColors();
@@ -44,8 +54,20 @@ export function AppTextInput({
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   // Unlike Text, TextInput does not swap left and right in a right-to-left layout.
   const startSide = useIsRightToLeft() ? "right" : "left";
+  const inputRef = useRef<FocusableInput>(null);
+
+  useEffect(() => {
+    if (!focusesOnOpen) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [focusesOnOpen]);
+
   return (
     <Input
+      ref={(input: FocusableInput) => {
+        inputRef.current = input;
+        ref?.(input);
+      }}
       defaultValue={initialText}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.text}
@@ -54,6 +76,12 @@ export function AppTextInput({
       style={[
         getFontStyle(weight, language),
         { textAlign: align === "center" ? "center" : startSide },
+        hasError && {
+          outlineStyle: "solid",
+          outlineWidth: 1,
+          outlineOffset: -1,
+          outlineColor: colors.danger,
+        },
         style,
       ]}
       {...inputProps}

@@ -9,7 +9,7 @@ import { Touchable } from "./Touchable";
 
 const VARIANTS = {
   primary: { className: "bg-text", textToken: "textInverse" },
-  secondary: { className: "border border-border bg-surface", textToken: "text" },
+  secondary: { className: "border border-controlBorder bg-surface", textToken: "text" },
   muted: { className: "bg-surfaceMuted", textToken: "text" },
   plain: { className: "", textToken: "textSecondary" },
   danger: { className: "bg-danger", textToken: "textInverse" },

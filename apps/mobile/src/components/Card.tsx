@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { View, type ViewProps } from "react-native";
 
-const SOFT_SHADOW = { boxShadow: "0 1px 3px rgba(28, 25, 23, 0.06)" };
+import { CARD_SHADOW } from "../theme/shadows";
 
 export function Card({ className = "", style, ...viewProps }: ViewProps): ReactElement {
   return (
     <View
       className={`rounded-card border border-border bg-surface ${className}`}
-      style={[SOFT_SHADOW, style]}
+      style={[CARD_SHADOW, style]}
       {...viewProps}
     />
   );

@@ -34,7 +34,7 @@ export function Chip({
   const variantColor = variant === "muted" ? colors.surfaceMuted : colors.surface;
   const backgroundColor = isSelected ? colors.text : (palette?.tint ?? variantColor);
   const color = isSelected ? colors.textInverse : (palette?.solid ?? colors.text);
-  const borderColor = backgroundColor === colors.surface ? colors.border : backgroundColor;
+  const borderColor = backgroundColor === colors.surface ? colors.controlBorder : backgroundColor;
   return (
     <Touchable
       role={isSelected === undefined ? "button" : "radio"}

@@ -1,15 +1,25 @@
+import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, View } from "react-native";
 
 import { ThemeScope } from "../theme/ThemeScope";
+import { useAccentPalette } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { IconDisc } from "./IconDisc";
 
-type DialogProps = { title: string; message?: string; onDismiss(): void; children: ReactNode };
+type DialogProps = {
+  icon?: LucideIcon;
+  title: string;
+  message?: string;
+  onDismiss(): void;
+  children: ReactNode;
+};
 
 /** Visible while mounted. `children` are its content and buttons. */
-export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({ icon, title, message, onDismiss, children }: DialogProps): ReactElement {
+  const palette = useAccentPalette();
   return (
     <Modal
       transparent
@@ -27,6 +37,11 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
             aria-modal
             className="w-full max-w-sm gap-2 rounded-sheet border border-outline bg-surface p-5"
           >
+            {icon && (
+              <View className="items-start pb-1">
+                <IconDisc icon={icon} size={44} palette={palette} />
+              </View>
+            )}
             <AppText role="heading" variant="figure" weight="semibold">
               {title}
             </AppText>
@@ -40,6 +55,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
 }
 
 type ConfirmDialogProps = {
+  icon?: LucideIcon;
   title: string;
   message: string;
   confirmLabel: string;
@@ -50,6 +66,7 @@ type ConfirmDialogProps = {
 };
 
 export function ConfirmDialog({
+  icon,
   title,
   message,
   confirmLabel,
@@ -60,7 +77,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Dialog title={title} message={message} onDismiss={onCancel}>
+    <Dialog icon={icon} title={title} message={message} onDismiss={onCancel}>
       <Button
         label={confirmLabel}
         variant={isDestructive ? "danger" : "primary"}

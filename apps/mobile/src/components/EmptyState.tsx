@@ -2,16 +2,15 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
-import type { TopicPalette } from "../theme/topicColors";
 import { useColors } from "../theme/useTheme";
 import { AppText } from "./AppText";
-import { Icon } from "./Icon";
+import { type DiscPalette, IconDisc } from "./IconDisc";
 
 type EmptyStateProps = {
   title: string;
   message: string;
   icon?: LucideIcon;
-  palette?: TopicPalette;
+  palette?: DiscPalette;
   /** Replaces `icon`. */
   illustration?: ReactNode;
   /** The buttons for the next step. */
@@ -27,7 +26,8 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps): ReactElement {
-  const colors = useColors();
+  const { textSecondary, track } = useColors();
+  const neutralPalette = { solid: textSecondary, tint: track };
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -35,19 +35,12 @@ export function EmptyState({
     >
       <View className="items-center pb-6">
         {illustration}
-        {icon && (
-          <View
-            className="size-20 items-center justify-center rounded-full"
-            style={{ backgroundColor: palette?.tint ?? colors.track }}
-          >
-            <Icon icon={icon} size={34} color={palette?.solid ?? colors.textSecondary} />
-          </View>
-        )}
+        {icon && <IconDisc icon={icon} size={80} palette={palette ?? neutralPalette} />}
       </View>
       <AppText role="heading" variant="heading" weight="semibold" align="center">
         {title}
       </AppText>
-      <AppText tone="secondary" align="center" className="px-2 pt-2">
+      <AppText tone="secondary" align="center" className="max-w-xs self-center px-2 pt-2">
         {message}
       </AppText>
       <View className="gap-2.5 pt-7">{children}</View>

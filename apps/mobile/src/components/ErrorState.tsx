@@ -2,6 +2,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAccentPalette } from "../theme/useTheme";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 
@@ -12,6 +13,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactE
   return (
     <EmptyState
       icon={TriangleAlert}
+      palette={useAccentPalette()}
       title={title ?? t("errors.loadTitle")}
       message={message ?? t("errors.loadMessage")}
     >

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "./AppText";
+import { BottomFade } from "./BottomFade";
 import { IconButton } from "./IconButton";
 
 type ScreenProps = {
@@ -27,7 +28,10 @@ export function Screen({ header, children, footer }: ScreenProps): ReactElement 
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="w-full max-w-content flex-1 self-center">
           {header}
-          <View className="flex-1">{children}</View>
+          <View className="flex-1">
+            {children}
+            {footer && <BottomFade height={20} />}
+          </View>
           {footer && (
             <View
               className="gap-2 px-4 pt-2"

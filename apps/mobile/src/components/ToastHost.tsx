@@ -1,12 +1,13 @@
 import { joinFacts } from "@meantime/i18n";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { type ReactElement, useEffect, useState } from "react";
+import { AccessibilityInfo, Pressable, View } from "react-native";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { dismissToast, type Toast, useToastStore } from "../state/toastStore";
+import { FLOATING_SHADOW } from "../theme/shadows";
 import { useColors } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -16,8 +17,10 @@ import { useIsCompact } from "./useIsCompact";
 const TOAST_DURATION_MS = 6000;
 /** A screen-reader user has to find Undo first. */
 const SCREEN_READER_TOAST_DURATION_MS = 20_000;
-/** Clears the tab bar, a footer button and Home's floating button. */
-const BOTTOM_OFFSET = 80;
+/** A toast can appear under the second tap of a double tap on Save, which must not press Undo. */
+const PRESS_DELAY_MS = 500;
+/** The lower offset puts the toast over Home's floating button. */
+const BOTTOM_OFFSETS = { withoutBar: 14, aboveBar: 72 };
 
 function useToastLifetime(toast: Toast | null): void {
   useEffect(() => {
@@ -30,10 +33,21 @@ function useToastLifetime(toast: Toast | null): void {
   }, [toast]);
 }
 
+function useIsPressable(toast: Toast | null): boolean {
+  const [pressableToast, setPressableToast] = useState<Toast | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setPressableToast(toast), PRESS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return pressableToast === toast;
+}
+
 export function ToastHost(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
+  const { toast, hasBottomBar } = useToastStore();
   const { textInverse } = useColors();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const bottom =
+    useSafeAreaInsets().bottom + BOTTOM_OFFSETS[hasBottomBar ? "aboveBar" : "withoutBar"];
+  const isPressable = useIsPressable(toast);
   const isCompact = useIsCompact();
   useToastLifetime(toast);
   if (!toast) return null;
@@ -47,12 +61,18 @@ export function ToastHost(): ReactElement | null {
     >
       <View
         role="status"
-        className="min-h-14 w-full max-w-content flex-row flex-wrap items-center justify-end gap-x-3 self-center rounded-card bg-text px-4"
+        style={FLOATING_SHADOW}
+        className="min-h-14 w-full max-w-content flex-row flex-wrap content-center items-center justify-end gap-x-3 self-center rounded-card bg-text px-4"
       >
         {!isCompact && (
           <Icon icon={kind === "error" ? CircleAlert : CircleCheck} color={textInverse} />
         )}
-        <View className="shrink grow basis-44 py-2.5">
+        <Pressable
+          accessible={false}
+          disabled={!isPressable}
+          onPress={dismissToast}
+          className="shrink grow basis-36 py-2.5"
+        >
           <AppText variant="label" weight="medium" tone="inverse">
             {message}
           </AppText>
@@ -61,10 +81,11 @@ export function ToastHost(): ReactElement | null {
               {detail}
             </AppText>
           )}
-        </View>
+        </Pressable>
         {action && (
           <Touchable
             aria-label={action.label}
+            disabled={!isPressable}
             onPress={() => {
               dismissToast();
               action.onPress();

@@ -10,8 +10,14 @@ export type Toast = {
   action?: { label: string; onPress(): void };
 };
 
-/** One toast at a time; a new one replaces it. */
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+type ToastState = {
+  /** One at a time; a new one replaces it. */
+  toast: Toast | null;
+  /** Whether the focused screen has a tab bar or a footer, which the toast must not cover. */
+  hasBottomBar: boolean;
+};
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hasBottomBar: false }));
 
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });

@@ -8,6 +8,8 @@ const LIGHT_COLORS = {
   track: "#e7e5e4",
   trackSelection: "#ffffff",
   border: "#e7e5e4",
+  /** The edge of a chip, a tile or a field that has no fill of its own. */
+  controlBorder: "#dedad7",
   /** Marks that must stand out from a surface: a switch that is off, a sheet's handle. */
   outline: "#d6d3d1",
   /** Text, and the primary button. */
@@ -32,6 +34,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     track: "#332e2b",
     trackSelection: "#4d4642",
     border: "#332e2b",
+    controlBorder: "#4d4642",
     outline: "#57534e",
     text: "#fafaf9",
     textSecondary: "#b5aea8",

@@ -20,6 +20,12 @@ export function useTopicPalette(storedColor: string): TopicPalette {
   return getTopicPalette(storedColor, useResolvedScheme());
 }
 
+/** For the icon of a warning. */
+export function useAccentPalette(): Pick<TopicPalette, "solid" | "tint"> {
+  const { accent, accentSurface } = useColors();
+  return { solid: accent, tint: accentSurface };
+}
+
 export function useIsRightToLeft(): boolean {
   return isRightToLeft(useSettings().language);
 }

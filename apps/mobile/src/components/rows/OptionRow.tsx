@@ -1,5 +1,5 @@
 import Check from "lucide-react-native/icons/check";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useColors } from "../../theme/useTheme";
@@ -12,19 +12,17 @@ type OptionRowProps = RowLabelProps & {
   selection?: "single" | "multiple";
   isSelected: boolean;
   onPress(): void;
-  leading?: ReactNode;
 };
 
 export function OptionRow({
   selection = "single",
   isSelected,
   onPress,
-  leading,
   ...labelProps
 }: OptionRowProps): ReactElement {
   const { textInverse } = useColors();
   const shapeClass = selection === "single" ? "rounded-full" : "rounded-md";
-  const stateClass = isSelected ? "bg-text" : "border-2 border-outline";
+  const stateClass = isSelected ? "bg-text" : "border-[1.5px] border-textSecondary";
   return (
     <Touchable
       role={selection === "single" ? "radio" : "checkbox"}
@@ -33,7 +31,6 @@ export function OptionRow({
       onPress={onPress}
       className={ROW_CLASSES}
     >
-      {leading}
       <RowLabel {...labelProps} />
       <View className={`size-6 items-center justify-center ${shapeClass} ${stateClass}`}>
         {isSelected && <Icon icon={Check} size={16} color={textInverse} />}

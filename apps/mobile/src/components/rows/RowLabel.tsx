@@ -1,24 +1,31 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useColors } from "../../theme/useTheme";
 import { AppText } from "../AppText";
-import { Icon } from "../Icon";
+import { IconDisc } from "../IconDisc";
 import { useIsCompact } from "../useIsCompact";
 
-export type RowLabelProps = { label: string; hint?: string; icon?: LucideIcon };
+export type RowLabelProps = {
+  label: string;
+  hint?: string;
+  icon?: LucideIcon;
+  /** In place of `icon`. */
+  leading?: ReactNode;
+};
 
 export const ROW_CLASSES = "min-h-14 flex-row items-center gap-3 py-2.5";
 
 /** The leading part of a row, which takes the remaining width. */
-export function RowLabel({ label, hint, icon }: RowLabelProps): ReactElement {
+export function RowLabel({ label, hint, icon, leading }: RowLabelProps): ReactElement {
+  const { text, surfaceMuted } = useColors();
   const isCompact = useIsCompact();
   return (
     <View className="shrink grow flex-row items-center gap-3">
+      {!isCompact && leading}
       {icon && !isCompact && (
-        <View className="size-9 items-center justify-center rounded-full bg-surfaceMuted">
-          <Icon icon={icon} size={18} />
-        </View>
+        <IconDisc icon={icon} size={36} palette={{ solid: text, tint: surfaceMuted }} />
       )}
       <View className="shrink">
         <AppText weight="medium">{label}</AppText>

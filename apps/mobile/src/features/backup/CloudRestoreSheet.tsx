@@ -61,6 +61,8 @@ export function CloudRestoreSheet({ onFound, onClose }: CloudRestoreSheetProps):
             placeholder={CODE_PLACEHOLDER}
             onChangeText={setText}
             onSubmitEditing={submitCode}
+            focusesOnOpen
+            hasError={isCodeInvalid}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}

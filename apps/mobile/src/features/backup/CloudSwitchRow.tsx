@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "../../components/AppText";
-import { Icon } from "../../components/Icon";
+import { IconDisc } from "../../components/IconDisc";
 import { SwitchIndicator } from "../../components/rows/SwitchRow";
 import { Touchable } from "../../components/Touchable";
 import { useIsCompact } from "../../components/useIsCompact";
@@ -64,14 +64,7 @@ export function CloudSwitchRow({ state, disabled, onPress }: CloudSwitchRowProps
       onPress={onPress}
       className="flex-row flex-wrap items-center justify-end gap-x-3"
     >
-      {!isCompact && (
-        <View
-          className="size-11 items-center justify-center rounded-full"
-          style={{ backgroundColor: palette.tint }}
-        >
-          <Icon icon={icon} color={palette.solid} />
-        </View>
-      )}
+      {!isCompact && <IconDisc icon={icon} size={44} palette={palette} />}
       <View className={isCompact ? "shrink grow" : "flex-1"}>
         <AppText weight="semibold">{t("cloud.title")}</AppText>
         {lines.map((line) => (

@@ -1,10 +1,13 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { ProgressBar } from "../../components/ProgressBar";
 import type { DataCounts } from "../../repositories/backupRepository";
+import { useFormatter } from "../../state/settingsStore";
 import { RestoreComparison } from "./RestoreComparison";
 import type { RestoreFlow } from "./useRestoreFlow";
 
@@ -34,12 +37,21 @@ type RestoreDialogProps = { flow: RestoreFlow; currentCounts: DataCounts };
 /** Every step returns a Dialog, so one modal stays open: iOS cannot present one while closing another. */
 export function RestoreDialog({ flow, currentCounts }: RestoreDialogProps): ReactElement | null {
   const { t } = useTranslation(["backup", "common"]);
+  const { formatPercent } = useFormatter();
   const { step, confirmRestore, closeDialog } = flow;
   if (!step) return null;
 
   if (step.name === "failed") {
     return (
-      <Dialog title={step.title} message={step.message} onDismiss={closeDialog}>
+      <Dialog
+        icon={TriangleAlert}
+        title={step.title}
+        message={step.message}
+        onDismiss={closeDialog}
+      >
+        <AppText weight="medium" className="-mt-2 pb-2">
+          {t("restore.unchanged")}
+        </AppText>
         <Button label={t("common:actions.close")} onPress={closeDialog} />
       </Dialog>
     );
@@ -62,7 +74,7 @@ export function RestoreDialog({ flow, currentCounts }: RestoreDialogProps): Reac
 
   const title = t(step.name === "checking" ? "restore.checking" : "restore.progress");
   return (
-    <Dialog title={title} onDismiss={closeDialog}>
+    <Dialog title={title} message={formatPercent(step.fraction)} onDismiss={closeDialog}>
       <ProgressBar label={title} fraction={step.fraction} />
     </Dialog>
   );

@@ -71,6 +71,7 @@ export function CategoriesScreen(): ReactElement {
       {isCreating && (
         <PickerSheet title={t("create")} onClose={() => setIsCreating(false)}>
           <CategoryNameForm
+            focusesOnOpen
             label={t("name")}
             submitLabel={t("common:actions.save")}
             onSubmit={createAndOpen}

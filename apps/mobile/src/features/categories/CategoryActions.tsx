@@ -39,6 +39,7 @@ export function CategoryActions({ category }: { category: Category }): ReactElem
       {action === "rename" && (
         <PickerSheet title={t("rename")} onClose={() => setAction(null)}>
           <CategoryNameForm
+            focusesOnOpen
             label={t("name")}
             submitLabel={t("common:actions.save")}
             initialName={category.name}

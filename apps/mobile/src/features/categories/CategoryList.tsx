@@ -5,6 +5,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { ReorderButtons } from "../../components/rows/ReorderButtons";
 import { RowGroup } from "../../components/rows/RowGroup";
@@ -17,44 +19,60 @@ import { useColors } from "../../theme/useTheme";
 import { reorderCategories } from "../../usecases/categories";
 import type { CategoriesAndTopics } from "./useCategoriesAndTopics";
 
-const MAX_ICON_COUNT = 3;
+const MAX_PREVIEW_TOPIC_COUNT = 6;
 
-function CategoryLink({ category, topics }: { category: Category; topics: Topic[] }): ReactElement {
+function CategoryCard({ category, topics }: { category: Category; topics: Topic[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { textSecondary } = useColors();
   const topicCount = t("topicCount", { count: topics.length });
   return (
-    <Touchable
-      aria-label={category.name}
-      aria-valuetext={topicCount}
-      onPress={() => navigation.navigate("CategoryDetail", { categoryId: category.id })}
-      className={ROW_CLASSES}
-    >
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <RowLabel label={category.name} hint={topicCount} />
-        <View className="flex-row gap-1">
-          {topics.slice(0, MAX_ICON_COUNT).map((topic) => (
-            <TopicIcon key={topic.id} topic={topic} size={32} />
-          ))}
+    <Card>
+      <Touchable
+        aria-label={category.name}
+        aria-valuetext={topicCount}
+        onPress={() => navigation.navigate("CategoryDetail", { categoryId: category.id })}
+        className="gap-3 p-4"
+      >
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <AppText variant="figure" weight="semibold">
+              {category.name}
+            </AppText>
+            <AppText variant="caption" tone="secondary">
+              {topicCount}
+            </AppText>
+          </View>
+          <Icon icon={ChevronRight} size={18} color={textSecondary} isDirectional />
         </View>
-      </View>
-      <Icon icon={ChevronRight} size={18} color={textSecondary} isDirectional />
-    </Touchable>
+        {topics.length > 0 && (
+          <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+            {topics.slice(0, MAX_PREVIEW_TOPIC_COUNT).map((topic) => (
+              <View key={topic.id} className="max-w-full flex-row items-center gap-1.5">
+                <TopicIcon topic={topic} size={28} />
+                <AppText variant="label" numberOfLines={1} className="shrink">
+                  {topic.name}
+                </AppText>
+              </View>
+            ))}
+          </View>
+        )}
+      </Touchable>
+    </Card>
   );
 }
 
 export function CategoryList({ categories, topics }: CategoriesAndTopics): ReactElement {
   return (
-    <RowGroup>
+    <View className="gap-2">
       {categories.map((category) => (
-        <CategoryLink
+        <CategoryCard
           key={category.id}
           category={category}
           topics={topics.filter((topic) => topic.categoryId === category.id)}
         />
       ))}
-    </RowGroup>
+    </View>
   );
 }
 

@@ -14,6 +14,7 @@ type CategoryNameFormProps = {
   label: string;
   submitLabel: string;
   initialName?: string;
+  focusesOnOpen?: boolean;
   /** Receives a valid, trimmed name. A rejection is shown below the field. */
   onSubmit(name: string): Promise<void>;
 };
@@ -22,6 +23,7 @@ export function CategoryNameForm({
   label,
   submitLabel,
   initialName = "",
+  focusesOnOpen,
   onSubmit,
 }: CategoryNameFormProps): ReactElement {
   const { t } = useTranslation("categories");
@@ -50,6 +52,8 @@ export function CategoryNameForm({
           onChangeText={setText}
           onSubmitEditing={submitName}
           returnKeyType="done"
+          focusesOnOpen={focusesOnOpen}
+          hasError={error !== undefined}
           className="w-40 grow-[100] rounded-card bg-surfaceMuted px-4"
         />
         <Button label={submitLabel} onPress={submitName} className="grow" />

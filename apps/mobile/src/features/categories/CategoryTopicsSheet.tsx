@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { SwitchRow } from "../../components/rows/SwitchRow";
 import { PickerSheet } from "../../components/sheets/PickerSheet";
+import { TopicIcon } from "../../components/TopicIcon";
 import { useServices } from "../../state/servicesContext";
 import { useWriteAction } from "../../state/useWriteAction";
 import { setTopicCategory } from "../../usecases/categories";
@@ -33,6 +34,7 @@ export function CategoryTopicsSheet({
       <SwitchRow
         key={topic.id}
         label={topic.name}
+        leading={<TopicIcon topic={topic} size={36} />}
         hint={
           otherCategory && !isMember
             ? t("currentCategory", { name: otherCategory.name })

@@ -42,7 +42,7 @@ export function TopicTotalsChart({ topic, days }: TopicDailyTotals): ReactElemen
         aria-label={topic.name}
         aria-valuetext={summary}
         onPress={() => navigation.navigate("TopicDetail", { topicId: topic.id })}
-        className="min-h-11 flex-row items-center gap-2 py-1"
+        className="min-h-11 flex-row items-center gap-2 py-2"
       >
         <TopicIcon topic={topic} size={28} />
         <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">

@@ -74,10 +74,20 @@ describe("the one-tap button", () => {
   it("is undone from the toast", async () => {
     await renderWaterTopic();
     await pressControl(ONE_TAP_LABEL);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
 
     await pressControl("Undo");
 
     expect(screen.getByText("1h 5m ago")).toBeOnTheScreen();
+  });
+
+  it("is not undone by a double tap whose second tap lands on Undo", async () => {
+    await renderWaterTopic();
+    await pressControl(ONE_TAP_LABEL);
+
+    await pressControl("Undo");
+
+    expect(screen.getByText("0m ago")).toBeOnTheScreen();
   });
 
   it("says so when the disk is full", async () => {

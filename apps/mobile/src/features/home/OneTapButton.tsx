@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
+import { useIsCompact } from "../../components/useIsCompact";
 import { useServices } from "../../state/servicesContext";
 import { useFormatter } from "../../state/settingsStore";
 import { useWriteAction } from "../../state/useWriteAction";
@@ -23,6 +24,7 @@ export function OneTapButton({ topic, value }: { topic: Topic; value: number }):
   const { solid, tint } = useTopicPalette(topic.color);
   const runWrite = useWriteAction();
   const { confirmSave } = useRecordFeedback(topic);
+  const isCompact = useIsCompact();
   const lastPressTimeRef = useRef(0);
 
   function handlePress(): void {
@@ -46,10 +48,10 @@ export function OneTapButton({ topic, value }: { topic: Topic; value: number }):
         name: topic.name,
       })}
       onPress={handlePress}
-      className="min-h-11 min-w-11 shrink flex-row items-center justify-center gap-1 rounded-full px-3"
+      className={`min-h-11 min-w-11 shrink items-center justify-center rounded-full ${isCompact ? "px-2" : "flex-row gap-1 px-3"}`}
       style={{ backgroundColor: tint }}
     >
-      <Icon icon={Zap} size={15} color={solid} />
+      <Icon icon={Zap} size={isCompact ? 12 : 15} color={solid} />
       <AppText variant="cell" weight="semibold" color={solid} numberOfLines={1} className="shrink">
         {formatter.formatNumber(value)}
       </AppText>

@@ -26,8 +26,7 @@ function ReorderSection({ category, summaries }: TopicSection): ReactElement {
       <RowGroup>
         {summaries.map(({ topic }, index) => (
           <View key={topic.id} className={ROW_CLASSES}>
-            <TopicIcon topic={topic} size={36} />
-            <RowLabel label={topic.name} />
+            <RowLabel label={topic.name} leading={<TopicIcon topic={topic} size={36} />} />
             <ReorderButtons
               name={topic.name}
               ids={topicIds}

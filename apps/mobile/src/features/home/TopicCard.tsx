@@ -3,17 +3,22 @@ import { useNavigation } from "@react-navigation/native";
 import Plus from "lucide-react-native/icons/plus";
 import { memo, type ReactElement } from "react";
 import { Trans, useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { IconButton } from "../../components/IconButton";
 import { TopicIcon } from "../../components/TopicIcon";
 import { Touchable } from "../../components/Touchable";
+import { useIsCompact } from "../../components/useIsCompact";
 import { useColors } from "../../theme/useTheme";
 import type { TopicSummary } from "../../usecases/topicSummaries";
 import { OneTapButton } from "./OneTapButton";
 import { useTopicCard } from "./useTopicCard";
+
+/** With less room for the text, the buttons move to a line of their own. */
+const MIN_TEXT_WIDTH = 108;
+const SPACING_WIDTH = 28;
 
 export const TopicCard = memo(function TopicCard({
   summary,
@@ -25,6 +30,8 @@ export const TopicCard = memo(function TopicCard({
   const { surfaceMuted } = useColors();
   const { topic } = summary;
   const { timeSince, detail, overdue, reminderProgress, spokenSummary } = useTopicCard(summary);
+  const { fontScale } = useWindowDimensions();
+  const iconSize = useIsCompact() ? 40 : 48;
   const oneTapValue = getOneTapValue(topic);
 
   return (
@@ -33,9 +40,10 @@ export const TopicCard = memo(function TopicCard({
         aria-label={topic.name}
         aria-valuetext={spokenSummary}
         onPress={() => navigation.navigate("TopicDetail", { topicId: topic.id })}
-        className="min-h-20 shrink grow basis-[184px] flex-row items-center gap-3 py-2 ps-3 pe-1"
+        className="min-h-20 shrink grow flex-row items-center gap-3 py-2 ps-3 pe-1"
+        style={{ flexBasis: iconSize + SPACING_WIDTH + MIN_TEXT_WIDTH * fontScale }}
       >
-        <TopicIcon topic={topic} size={48} progress={reminderProgress} />
+        <TopicIcon topic={topic} size={iconSize} progress={reminderProgress} />
         <View className="flex-1">
           <AppText variant="label" weight="medium" numberOfLines={2}>
             {topic.name}
@@ -53,9 +61,9 @@ export const TopicCard = memo(function TopicCard({
               />
             </AppText>
           )}
-          <View className="flex-row flex-wrap gap-x-1.5">
+          <View className="flex-row flex-wrap gap-x-0.5">
             <AppText variant="caption" tone="secondary" numberOfLines={2} className="shrink">
-              {detail}
+              {overdue === null ? detail : `${detail} ·`}
             </AppText>
             {overdue !== null && (
               <AppText variant="caption" weight="semibold" tone="accent" className="shrink">

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { LinearGradient } from "expo-linear-gradient";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
@@ -8,23 +7,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { BottomFade } from "../../components/BottomFade";
 import { Button } from "../../components/Button";
+import { FloatingButton } from "../../components/FloatingButton";
 import { SectionHeader } from "../../components/SectionHeader";
-import { useColors } from "../../theme/useTheme";
 import type { TopicSection, TopicSummary } from "../../usecases/topicSummaries";
 import { TopicCard } from "./TopicCard";
 
 /** The height that the floating button covers. */
 const BOTTOM_CLEARANCE = 96;
-const FLOATING_SHADOW = { boxShadow: "0 6px 16px rgba(0, 0, 0, 0.22)" };
-/** Fades the cards out behind the floating button. */
-const FADE_STYLE = {
-  position: "absolute",
-  left: 0,
-  right: 0,
-  bottom: 0,
-  pointerEvents: "none",
-} as const;
 
 type ListItem =
   | { type: "header"; key: string; categoryName: string | undefined }
@@ -51,7 +42,6 @@ export function TopicList({ sections }: { sections: TopicSection[] }): ReactElem
   const { t } = useTranslation("topics");
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
-  const { background } = useColors();
   const items = sections.flatMap(toListItems);
   const canReorder = sections.some((section) => section.summaries.length > 1);
 
@@ -75,22 +65,13 @@ export function TopicList({ sections }: { sections: TopicSection[] }): ReactElem
           ) : null
         }
       />
-      <LinearGradient
-        colors={[`${background}00`, background]}
-        locations={[0, 0.7]}
-        style={[FADE_STYLE, { height: bottom + BOTTOM_CLEARANCE }]}
+      <BottomFade height={bottom + BOTTOM_CLEARANCE} />
+      <FloatingButton
+        label={t("home.newTopic")}
+        icon={Plus}
+        bottom={bottom + 16}
+        onPress={() => navigation.navigate("TemplatePicker")}
       />
-      <View
-        className="absolute max-w-[90%] self-center rounded-full bg-background"
-        style={[FLOATING_SHADOW, { bottom: bottom + 16 }]}
-      >
-        <Button
-          label={t("home.newTopic")}
-          icon={Plus}
-          isPill
-          onPress={() => navigation.navigate("TemplatePicker")}
-        />
-      </View>
     </>
   );
 }

@@ -26,7 +26,7 @@ function PartTile({ label, text, isSelected, onPress }: PartTileProps): ReactEle
       aria-valuetext={text}
       aria-selected={isSelected}
       onPress={onPress}
-      className={`shrink grow rounded-control border-2 px-3.5 py-2 ${isSelected ? "border-text" : "border-border"}`}
+      className={`shrink grow rounded-control border-2 px-3.5 py-2 ${isSelected ? "border-text" : "border-controlBorder"}`}
     >
       <AppText variant="caption" tone="secondary">
         {label}

@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH } from "@meantime/domain";
 import TextAlignStart from "lucide-react-native/icons/text-align-start";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,9 +10,6 @@ import { FieldError } from "../../components/FieldError";
 import { Icon } from "../../components/Icon";
 import { useColors } from "../../theme/useTheme";
 import type { RecordFormApi } from "./useRecordForm";
-
-/** Android does not open the keyboard for an input that is focused while its sheet animates. */
-const FOCUS_DELAY_MS = 350;
 
 type NoteFieldProps = { form: RecordFormApi; isOnlyField?: boolean; focusesOnOpen?: boolean };
 
@@ -25,18 +22,11 @@ export function NoteField({
   const { textSecondary } = useColors();
   const { field, fieldState } = useController({ control: form.control, name: "note" });
   const error = fieldState.error?.message;
-  const { setFocus } = form;
-
-  useEffect(() => {
-    if (!focusesOnOpen) return;
-    const timer = setTimeout(() => setFocus("note"), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [focusesOnOpen, setFocus]);
 
   return (
     <View className={isOnlyField ? "pt-2" : ""}>
       <View
-        className={`flex-row gap-2.5 rounded-control border px-3.5 ${error ? "border-danger" : "border-border"}`}
+        className={`flex-row gap-2.5 rounded-control border px-3.5 ${error ? "border-danger" : "border-controlBorder"}`}
       >
         <View className="pt-3.5">
           <Icon icon={TextAlignStart} size={18} color={textSecondary} isDirectional />
@@ -47,6 +37,7 @@ export function NoteField({
           placeholder={t("editor.notePlaceholder")}
           defaultValue={field.value}
           onChangeText={field.onChange}
+          focusesOnOpen={focusesOnOpen}
           multiline
           submitBehavior={isOnlyField ? "newline" : "blurAndSubmit"}
           returnKeyType={isOnlyField ? "default" : "done"}

@@ -3,9 +3,9 @@ import { joinFacts } from "@meantime/i18n";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Chip } from "../../components/Chip";
+import { ChipRow } from "../../components/ChipRow";
 import { useNow } from "../../state/clockStore";
 import { useServices } from "../../state/servicesContext";
 import { useFormatter } from "../../state/settingsStore";
@@ -33,7 +33,7 @@ export function TimeChips({ topic, value, onChange, onOpenPicker }: TimeChipsPro
     isFuture && t("timeline.scheduled"),
   ]);
   return (
-    <View className="flex-row flex-wrap gap-x-1.5">
+    <ChipRow>
       <Chip
         icon={Clock}
         label={time}
@@ -41,19 +41,17 @@ export function TimeChips({ topic, value, onChange, onOpenPicker }: TimeChipsPro
         palette={useTopicPalette(topic.color)}
         onPress={onOpenPicker}
       />
-      <View className="shrink flex-row flex-wrap gap-x-1.5">
-        {OFFSETS_MS.map((offsetMs) => (
-          <Chip
-            key={offsetMs}
-            variant="muted"
-            label={t("editor.offset", { duration: formatter.formatDuration(offsetMs) })}
-            accessibilityLabel={t("editor.earlier", {
-              duration: formatter.formatSpokenDuration(offsetMs),
-            })}
-            onPress={() => onChange((value ?? clock.getTime()) - offsetMs)}
-          />
-        ))}
-      </View>
-    </View>
+      {OFFSETS_MS.map((offsetMs) => (
+        <Chip
+          key={offsetMs}
+          variant="muted"
+          label={t("editor.offset", { duration: formatter.formatDuration(offsetMs) })}
+          accessibilityLabel={t("editor.earlier", {
+            duration: formatter.formatSpokenDuration(offsetMs),
+          })}
+          onPress={() => onChange((value ?? clock.getTime()) - offsetMs)}
+        />
+      ))}
+    </ChipRow>
   );
 }

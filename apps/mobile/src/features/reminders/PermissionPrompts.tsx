@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -40,6 +41,7 @@ export function PermissionPrompts(): ReactElement | null {
   if (prompt !== "exactAlarms" || isDismissed) return null;
   return (
     <ConfirmDialog
+      icon={AlarmClock}
       title={t("exactAlarms.title")}
       message={t("exactAlarms.message")}
       confirmLabel={t("openSettings")}

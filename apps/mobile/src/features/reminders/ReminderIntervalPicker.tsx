@@ -63,7 +63,7 @@ export function ReminderIntervalPicker({
             aria-valuetext={formatter.formatNumber(draft.parts[unit])}
             aria-selected={unit === draft.selectedUnit}
             onPress={() => setDraft({ ...draft, selectedUnit: unit, isTyping: false })}
-            className={`flex-1 items-center rounded-control border-2 py-2 ${unit === draft.selectedUnit ? "border-text" : "border-border"}`}
+            className={`flex-1 items-center rounded-control border-2 py-2 ${unit === draft.selectedUnit ? "border-text" : "border-controlBorder"}`}
           >
             <AppText
               variant="heading"

@@ -29,6 +29,7 @@ export function ReminderTextRow(): ReactElement {
         multiline
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
+        hasError={fieldState.error !== undefined}
         className="rounded-control bg-surfaceMuted px-3 py-2.5"
       />
       <FieldError error={fieldState.error?.message} maxLength={MAX_REMINDER_TEXT_LENGTH} />

@@ -181,3 +181,12 @@ it("says on Home by how much a reminder is overdue", async () => {
 
   expect(screen.getByText("40m overdue")).toBeOnTheScreen();
 });
+
+it("shows the due time in the topic's header", async () => {
+  const topic = { reminderEnabled: true, reminderMinutes: 360 };
+  const services = await createServices({ topic, now: "2027-01-14 09:00" });
+
+  await launchApp(services, "meantime://topics/water");
+
+  expect(screen.getByLabelText("reminder at 14:00")).toHaveTextContent("14:00");
+});

@@ -23,7 +23,7 @@ export function SearchField({ hasText, onChangeText }: SearchFieldProps): ReactE
   }
 
   return (
-    <View className="me-1 flex-1 flex-row items-center gap-2 rounded-full border border-border bg-surface ps-4">
+    <View className="me-1 flex-1 flex-row items-center gap-2 rounded-full border border-controlBorder bg-surface ps-4">
       <Icon icon={Search} size={18} color={textSecondary} />
       <AppTextInput
         key={inputKey}

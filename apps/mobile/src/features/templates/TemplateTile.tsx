@@ -20,7 +20,7 @@ export function TemplateTile({ draft, onPress }: TemplateTileProps): ReactElemen
       aria-label={draft.name}
       accessibilityHint={caption}
       onPress={onPress}
-      className={`items-center rounded-card border border-border py-2.5 ${isGrid ? "flex-1 gap-1 px-1" : "w-full flex-row gap-3 px-3"}`}
+      className={`items-center rounded-card border border-controlBorder py-2.5 ${isGrid ? "flex-1 gap-1 px-1" : "w-full flex-row gap-3 px-3"}`}
     >
       <TopicIcon topic={draft} size={40} />
       <View className="max-w-full shrink">

@@ -25,9 +25,9 @@ type RecordRowProps = {
   showsTopicName: boolean;
 };
 
-type RailProps = { color: string; isFirst: boolean; isHollow: boolean };
+type RailProps = { color: string; isFirst: boolean; isHollow: boolean; hasTail: boolean };
 
-function Rail({ color, isFirst, isHollow }: RailProps): ReactElement {
+function Rail({ color, isFirst, isHollow, hasTail }: RailProps): ReactElement {
   return (
     <View className="w-7 items-center">
       <View className={`w-0.5 ${isFirst ? "h-[22px]" : "h-3 bg-border"}`} />
@@ -35,7 +35,7 @@ function Rail({ color, isFirst, isHollow }: RailProps): ReactElement {
         className="size-2.5 rounded-full border-2"
         style={{ borderColor: color, backgroundColor: isHollow ? "transparent" : color }}
       />
-      <View className="w-0.5 grow bg-border" />
+      {hasTail && <View className="w-0.5 grow bg-border" />}
     </View>
   );
 }
@@ -94,21 +94,28 @@ export const RecordRow = memo(function RecordRow({
         >
           {time}
         </AppText>
-        <Rail color={solid} isFirst={isFirst} isHollow={isFuture} />
+        <Rail
+          color={solid}
+          isFirst={isFirst}
+          isHollow={isFuture}
+          hasTail={!isLast || gapMs !== null}
+        />
         <View className={`flex-1 items-start gap-0.5 pb-1.5 ${topPadding}`}>
           {isHighlighted && !isFirst && <DayLabel time={loggedAt} />}
-          {showsTopicName && (
-            <AppText variant="label" weight="semibold" color={solid} className="max-w-full">
-              {topic.name}
-            </AppText>
-          )}
-          {value !== null && (
-            <ValueText
-              variant="body"
-              number={formatter.formatNumber(value)}
-              unit={formatter.formatUnit(topic, value)}
-            />
-          )}
+          <View className="max-w-full flex-row flex-wrap items-baseline gap-x-2">
+            {showsTopicName && (
+              <AppText variant="label" weight="semibold" color={solid} className="max-w-full">
+                {topic.name}
+              </AppText>
+            )}
+            {value !== null && (
+              <ValueText
+                variant="body"
+                number={formatter.formatNumber(value)}
+                unit={formatter.formatUnit(topic, value)}
+              />
+            )}
+          </View>
           {note !== null && (
             <AppText
               variant="label"

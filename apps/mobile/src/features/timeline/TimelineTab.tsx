@@ -4,10 +4,11 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import List from "lucide-react-native/icons/list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import { BottomFade } from "../../components/BottomFade";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
+import { FloatingButton } from "../../components/FloatingButton";
 import { QueryView } from "../../components/QueryView";
 import type { RecordKey } from "../../repositories/timelineRepository";
 import { useTopicPalette } from "../../theme/useTheme";
@@ -89,14 +90,15 @@ function TopicTimeline({
       highlightedRecordId={highlightedRecordId}
       anchor={resetCount === 0 ? initialAnchor : null}
       latestButton={
-        <View className="absolute bottom-3 max-w-[90%] self-center rounded-full bg-background">
-          <Button
+        <>
+          <BottomFade height={LATEST_BUTTON_CLEARANCE} />
+          <FloatingButton
             label={t("timeline.showLatest")}
             icon={ArrowUp}
-            isPill
+            bottom={12}
             onPress={() => setResetCount(resetCount + 1)}
           />
-        </View>
+        </>
       }
     />
   );

@@ -1,5 +1,3 @@
-import { countDaysBetween, getOverdueDuration } from "@meantime/domain";
-import { joinFacts } from "@meantime/i18n";
 import { useNavigation } from "@react-navigation/native";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
@@ -15,36 +13,14 @@ import { useNow } from "../../state/clockStore";
 import { useFormatter } from "../../state/settingsStore";
 import { useColors, useTopicPalette } from "../../theme/useTheme";
 import type { TopicSummary } from "../../usecases/topicSummaries";
-import { useNotificationPermission } from "../reminders/useNotificationPermission";
-
-function useSubtitle({ lastRecord, reminderDueAt }: TopicSummary): string {
-  const { t } = useTranslation(["topics", "common", "reminders"]);
-  const formatter = useFormatter();
-  const now = useNow();
-  const { status: permissionStatus = "granted" } = useNotificationPermission();
-
-  function describeReminder(dueAt: number): string {
-    const overdueMs = getOverdueDuration(dueAt, now);
-    if (overdueMs !== null)
-      return t("home.overdue", { duration: formatter.formatDuration(overdueMs) });
-    if (permissionStatus !== "granted") return t("reminders:editor.blockedTitle");
-    return countDaysBetween(now, dueAt) === 0
-      ? t("detail.reminderAt", { time: formatter.formatTime(dueAt) })
-      : t("detail.reminderOn", { dayAndTime: formatter.formatDayAndTime(dueAt, now) });
-  }
-
-  return joinFacts([
-    lastRecord
-      ? t("common:ago", { duration: formatter.formatDuration(now - lastRecord.loggedAt) })
-      : t("common:noLogsYet"),
-    reminderDueAt !== null && describeReminder(reminderDueAt),
-  ]);
-}
+import { ReminderStatus } from "../reminders/ReminderStatus";
 
 export function TopicHeader({ summary }: { summary: TopicSummary }): ReactElement {
-  const { t } = useTranslation("topics");
+  const { t } = useTranslation(["topics", "common"]);
   const navigation = useNavigation();
-  const { topic } = summary;
+  const { topic, lastRecord, reminderDueAt } = summary;
+  const { formatDuration } = useFormatter();
+  const now = useNow();
   const isCompact = useIsCompact();
   const { textInverse } = useColors();
   const { solid } = useTopicPalette(topic.color);
@@ -55,9 +31,14 @@ export function TopicHeader({ summary }: { summary: TopicSummary }): ReactElemen
         <AppText role="heading" variant="figure" weight="semibold" numberOfLines={2}>
           {topic.name}
         </AppText>
-        <AppText variant="axis" tone="secondary" numberOfLines={3}>
-          {useSubtitle(summary)}
-        </AppText>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText variant="axis" tone="secondary" className="shrink">
+            {lastRecord
+              ? t("common:ago", { duration: formatDuration(now - lastRecord.loggedAt) })
+              : t("common:noLogsYet")}
+          </AppText>
+          {reminderDueAt !== null && <ReminderStatus dueAt={reminderDueAt} />}
+        </View>
       </View>
       <IconButton
         icon={Pencil}

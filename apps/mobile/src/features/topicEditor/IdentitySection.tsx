@@ -44,6 +44,7 @@ export function IdentitySection(): ReactElement {
             placeholder={t("editor.namePlaceholder")}
             defaultValue={name.value}
             onChangeText={name.onChange}
+            focusesOnOpen={name.value === "" && !nameState.isDirty}
             returnKeyType="done"
             variant="figure"
             weight="semibold"

@@ -41,6 +41,7 @@ export function TextFieldRow({
           autoCorrect={false}
           returnKeyType="done"
           align="center"
+          hasError={fieldState.error !== undefined}
           className="w-28 grow rounded-control bg-surfaceMuted"
         />
       </View>
