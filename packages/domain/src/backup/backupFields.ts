@@ -22,11 +22,18 @@ export function readId(input: unknown): string | undefined {
   return typeof input === "string" && input !== "" ? input : undefined;
 }
 
+/** Accepts what other programs write: a space for "T", an offset without its colon, no seconds. */
+function normalizeTimestamp(input: string): string | undefined {
+  const text = input.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2");
+  return TIMESTAMP_PATTERN.test(text) || MINUTE_TIMESTAMP_PATTERN.test(text) ? text : undefined;
+}
+
 /** Requires "Z" or an offset, since a local time would depend on the phone that restores it. */
 export function readTimestamp(input: unknown): number | undefined {
   if (typeof input !== "string") return undefined;
-  if (!TIMESTAMP_PATTERN.test(input) && !MINUTE_TIMESTAMP_PATTERN.test(input)) return undefined;
-  const timestamp = Date.parse(input);
+  const text = TIMESTAMP_PATTERN.test(input) ? input : normalizeTimestamp(input);
+  if (text === undefined) return undefined;
+  const timestamp = Date.parse(text);
   return timestamp >= MIN_TIMESTAMP && timestamp <= MAX_TIMESTAMP ? timestamp : undefined;
 }
 
