@@ -12,6 +12,8 @@ describe("parseDecimal", () => {
     ["۷۲٫۵", "en", 72.5],
     ["१२.५", "hi", 12.5],
     ["７２．５", "ja", 72.5],
+    ["７２，５", "zh-Hans", 72.5],
+    ["٧٢،٥", "ar", 72.5],
     ["12,345", "en", 12345],
     ["12,345", "de", 12.345],
     ["12.345", "de", 12345],
@@ -34,6 +36,10 @@ describe("parseDecimal", () => {
     ["1.500000000", "en", 1.5],
   ])("reads %j in %s as %d", (text, locale, expected) => {
     expect(parseDecimal(text, locale)).toBe(expected);
+  });
+
+  it("does not count leading zeros as significant digits", () => {
+    expect(parseDecimal("00123456789012345", "en")).toBe(123456789012345);
   });
 
   it.each([

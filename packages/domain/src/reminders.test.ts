@@ -1,7 +1,12 @@
 import { describe, expect, it } from "vitest";
 
-import { HOUR_MS } from "./periods";
-import { getReminderDueAt, getReminderProgress, limitUpcomingReminders } from "./reminders";
+import { HOUR_MS, MINUTE_MS } from "./periods";
+import {
+  getOverdueDuration,
+  getReminderDueAt,
+  getReminderProgress,
+  limitUpcomingReminders,
+} from "./reminders";
 
 const topic = { reminderEnabled: true, reminderMinutes: 360 };
 
@@ -18,6 +23,16 @@ describe("getReminderDueAt", () => {
 
   it("is null when the reminder is disabled", () => {
     expect(getReminderDueAt({ ...topic, reminderEnabled: false }, 0)).toBeNull();
+  });
+});
+
+describe("getOverdueDuration", () => {
+  it("is null until a full minute after the due time", () => {
+    expect(getOverdueDuration(0, MINUTE_MS - 1)).toBeNull();
+  });
+
+  it("is the elapsed time from a full minute on", () => {
+    expect(getOverdueDuration(0, MINUTE_MS)).toBe(60_000);
   });
 });
 

@@ -58,7 +58,7 @@ it("refuses a download without an ETag", async () => {
   expect(await client.downloadBackup(CODE)).toEqual({ kind: "refused", httpStatus: 200 });
 });
 
-it("sends no Content-Encoding, which React Native would act on", async () => {
+it("declares gzip in Content-Type, not in Content-Encoding, which React Native would act on", async () => {
   const { server, client } = await startStubServer((_request, response) => response.end());
 
   const [[request]] = await Promise.all([once(server, "request"), client.uploadBackup(UPLOAD)]);

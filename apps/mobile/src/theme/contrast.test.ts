@@ -35,12 +35,15 @@ const TOKEN_PAIRS = Object.entries(BACKGROUNDS_BY_TEXT_TOKEN).flatMap(
 describe.each(["light", "dark"])("the %s theme", (scheme) => {
   const colors = COLORS[scheme];
 
-  it.each(TOKEN_PAIRS)("keeps %s legible on %s", (textToken, backgroundToken) => {
-    expect(getContrast(colors[textToken], colors[backgroundToken])).toBeGreaterThanOrEqual(4.5);
-  });
+  it.each(TOKEN_PAIRS)(
+    "gives %s a contrast of at least 4.5 on %s",
+    (textToken, backgroundToken) => {
+      expect(getContrast(colors[textToken], colors[backgroundToken])).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 
   it.each(TOPIC_COLORS)(
-    "keeps the topic colour $name legible wherever it meets text",
+    "gives the topic colour $name a contrast of at least 4.5 with each adjacent colour",
     ({ light }) => {
       const { solid, tint } = getTopicPalette(light, scheme);
       const adjacentColors = [

@@ -44,7 +44,7 @@ describe("saveRecord", () => {
     });
   });
 
-  it("keeps the original when an edit fails halfway", async () => {
+  it("keeps the original when an edit fails at its INSERT", async () => {
     const services = await createServices();
     services.sqlFaults.fault = { pattern: /INSERT/, message: "disk I/O error" };
 
@@ -91,7 +91,7 @@ describe("undoRecordChange", () => {
     expect(await findRecord(services.database, "new")).toBeNull();
   });
 
-  it("puts back an edited record", async () => {
+  it("restores an edited record", async () => {
     const services = await createServices();
 
     await undoRecordChange(services, await saveRecord(services, EDIT_INPUT));
@@ -99,7 +99,7 @@ describe("undoRecordChange", () => {
     expect(await findRecord(services.database, "original")).toEqual(ORIGINAL);
   });
 
-  it("puts back a deleted record", async () => {
+  it("restores a deleted record", async () => {
     const services = await createServices();
 
     await undoRecordChange(services, await deleteRecord(services, "original"));

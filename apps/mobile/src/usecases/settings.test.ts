@@ -40,7 +40,7 @@ it("keeps every one of several rapid changes", async () => {
   });
 });
 
-it("knows the theme when the database cannot be read", async () => {
+it("loads the theme when the database cannot be read", async () => {
   const services = await createNodeServices();
   await updateSettings(services, { theme: "dark" });
   services.sqlFaults.fault = { pattern: /./, message: "file is not a database" };

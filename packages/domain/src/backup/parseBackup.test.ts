@@ -3,15 +3,16 @@ import { describe, expect, it } from "vitest";
 import fixture from "./fixtures/version1.json";
 import { parseBackup } from "./parseBackup";
 
-const parseWith = (overrides) => parseBackup(JSON.stringify({ ...fixture, ...overrides }));
+const parseFixture = (overrides) => parseBackup(JSON.stringify({ ...fixture, ...overrides }));
 const overrideFirst = (entities, fields) => [{ ...entities[0], ...fields }, ...entities.slice(1)];
-const parseWithRecord = (fields) => parseWith({ records: overrideFirst(fixture.records, fields) });
-const parseWithTopic = (fields) => parseWith({ topics: overrideFirst(fixture.topics, fields) });
+const parseWithRecord = (fields) =>
+  parseFixture({ records: overrideFirst(fixture.records, fields) });
+const parseWithTopic = (fields) => parseFixture({ topics: overrideFirst(fixture.topics, fields) });
 
 // Every release must open this fixture. Add a fixture for a new version; never edit this one.
 describe("the version 1 fixture", () => {
   it("has its settings and category", async () => {
-    expect(await parseWith({})).toMatchObject({
+    expect(await parseFixture({})).toMatchObject({
       exportedAt: Date.UTC(2027, 0, 14, 14, 20),
       settings: {
         theme: "dark",
@@ -25,7 +26,7 @@ describe("the version 1 fixture", () => {
   });
 
   it("has every field of its topic", async () => {
-    expect((await parseWith({})).topics[0]).toEqual({
+    expect((await parseFixture({})).topics[0]).toEqual({
       ...fixture.topics[0],
       createdAt: Date.UTC(2027, 0, 1, 9),
       updatedAt: Date.UTC(2027, 0, 2, 9, 30),
@@ -33,7 +34,7 @@ describe("the version 1 fixture", () => {
   });
 
   it("has every field of its record", async () => {
-    expect((await parseWith({})).records[0]).toEqual({
+    expect((await parseFixture({})).records[0]).toEqual({
       id: "c41d7f90-52e8-4b6a-b3f1-1a2b3c4d5e01",
       topicId: "8e2a9d44-31b7-4f0c-8d26-6a7b8c9d0e01",
       loggedAt: Date.UTC(2027, 0, 12, 6, 8),
@@ -51,12 +52,12 @@ describe("ordinary variations", () => {
     ["a timestamp without milliseconds", { loggedAt: "2027-01-12T06:08:00Z" }],
     ["a timestamp without seconds", { loggedAt: "2027-01-12T06:08Z" }],
     ["a timestamp with microseconds", { loggedAt: "2027-01-12T06:08:00.000000+00:00" }],
-    ["binary noise in a value", { value: 72.40000000000002 }],
+    ["a floating-point error in a value", { value: 72.40000000000002 }],
     ["an omitted note", { note: undefined }],
     ["a blank note", { note: " " }],
     ["an unknown key", { mood: "good" }],
-  ])("reads %s like clean input", async (_name, fields) => {
-    expect(await parseWithRecord(fields)).toEqual(await parseWith({}));
+  ])("reads %s like the fixture", async (_name, fields) => {
+    expect(await parseWithRecord(fields)).toEqual(await parseFixture({}));
   });
 
   it("requires a note when noteOptional is omitted", async () => {
@@ -91,7 +92,7 @@ describe("ordinary variations", () => {
   });
 
   it("drops only the settings that it does not know", async () => {
-    const { settings } = await parseWith({
+    const { settings } = await parseFixture({
       settings: { language: "tlh", hour24: true, backupCode: "X" },
     });
     expect(settings).toStrictEqual({ hour24: true });
@@ -100,12 +101,12 @@ describe("ordinary variations", () => {
 
 describe("refusals", () => {
   it.each([
-    ["", "malformed"],
-    [JSON.stringify(fixture).slice(0, -40), "malformed"],
-    ["null", "notABackup"],
-    ['{"name":"something else"}', "notABackup"],
-    ['{"formatVersion":2,"logs":[]}', "newerVersion"],
-  ])("refuses document %# with its cause", async (backupJson, code) => {
+    ["an empty file", "", "malformed"],
+    ["truncated JSON", JSON.stringify(fixture).slice(0, -40), "malformed"],
+    ["null", "null", "notABackup"],
+    ["an object without formatVersion", '{"name":"something else"}', "notABackup"],
+    ["format version 2", '{"formatVersion":2,"logs":[]}', "newerVersion"],
+  ])("refuses %s with its error code", async (_name, backupJson, code) => {
     await expect(parseBackup(backupJson)).rejects.toMatchObject({ code });
   });
 
@@ -119,20 +120,28 @@ describe("refusals", () => {
     ["value", 999999999999999.9],
     ["note", 5],
     ["id", ""],
-  ])("names a record's %s of %j", async (name, value) => {
+  ])("reports the path of a record's invalid %s, %j", async (name, value) => {
     await expect(parseWithRecord({ [name]: value })).rejects.toMatchObject({
       code: "invalidField",
       path: `records[0].${name}`,
     });
   });
 
+  it("refuses a note of 1,001 characters", async () => {
+    await expect(parseWithRecord({ note: "a".repeat(1001) })).rejects.toMatchObject({
+      code: "invalidField",
+      path: "records[0].note",
+    });
+  });
+
   it.each([
     ["name", ""],
+    ["name", "a".repeat(41)],
     ["recordType", "photo"],
     ["reminderMinutes", 0],
     ["createdAt", undefined],
     ["id", undefined],
-  ])("names a topic's %s of %j", async (name, value) => {
+  ])("reports the path of a topic's invalid %s, %j", async (name, value) => {
     await expect(parseWithTopic({ [name]: value })).rejects.toMatchObject({
       code: "invalidField",
       path: `topics[0].${name}`,
@@ -152,6 +161,6 @@ describe("refusals", () => {
     ["missingReference", "records[2]", { topics: [fixture.topics[0]] }],
     ["missingReference", "topics[0]", { categories: [] }],
   ])("reports %s at %s", async (code, path, overrides) => {
-    await expect(parseWith(overrides)).rejects.toMatchObject({ code, path });
+    await expect(parseFixture(overrides)).rejects.toMatchObject({ code, path });
   });
 });

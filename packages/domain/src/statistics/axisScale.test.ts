@@ -11,7 +11,7 @@ describe("getAxisScale", () => {
     ["negative values below zero", [-60, 25], { includesZero: true }, [-100, -50, 0, 50]],
     ["only negative values up to zero", [-3], { includesZero: true }, [-3, -2, -1, 0]],
     ["tenths without rounding noise", [0.3], { includesZero: true }, [0, 0.1, 0.2, 0.3]],
-    ["the least value", [0.000002], { includesZero: true }, [0, 0.000001, 0.000002]],
+    ["the smallest magnitude", [0.000002], { includesZero: true }, [0, 0.000001, 0.000002]],
     ["ten digits", [9876543210], { includesZero: true }, [0, 5e9, 1e10]],
     [
       "an unchanging level in the middle",
@@ -21,7 +21,7 @@ describe("getAxisScale", () => {
     ],
     ["no values", [null], { includesZero: false }, [0, 0.5, 1]],
     ["counts in whole numbers", [1], { includesZero: true, quantity: "count" }, [0, 1]],
-  ])("places %s", (_, values, options, expectedTicks) => {
+  ])("chooses ticks for %s", (_, values, options, expectedTicks) => {
     expect(getAxisScale(values, options).ticks).toEqual(expectedTicks);
   });
 

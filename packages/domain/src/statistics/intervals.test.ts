@@ -32,11 +32,11 @@ describe("getNextExpectedTime", () => {
     ).toBeNull();
   });
 
-  it("ends once that time has come", () => {
+  it("is null from the expected time on", () => {
     expect(getNextExpectedTime({ reminderEnabled: false }, FIVE_INTERVALS, 1030)).toBeNull();
   });
 
-  it("is absent for a topic with a reminder", () => {
+  it("is null for a topic with a reminder", () => {
     expect(getNextExpectedTime({ reminderEnabled: true }, FIVE_INTERVALS, 1010)).toBeNull();
   });
 });

@@ -12,7 +12,7 @@ vi.mock("expo-background-task", () => ({
   registerTaskAsync: async () => {},
 }));
 
-it("uploads a due backup when the system runs the task without the interface", async () => {
+it("uploads a due backup when the system runs the task in the background", async () => {
   const services = await createNodeServices();
   await enableCloudBackup(services);
   services.clock.advanceTime(DAY_MS);

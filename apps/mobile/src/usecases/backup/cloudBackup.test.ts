@@ -27,7 +27,7 @@ const createPhone = async (name) => ({
 const getState = (services = phone) => readCloudState(services.database);
 const getCloudTopicName = (code) => JSON.parse(server.backups.get(code).backupJson).topics[0].name;
 
-function runNextDay(services = phone) {
+function runBackupNextDay(services = phone) {
   services.clock.advanceTime(DAY_MS);
   return runCloudBackupIfDue(services);
 }
@@ -42,7 +42,7 @@ async function startSlowUpload(services) {
     });
     return uploadBackup(request);
   });
-  const upload = runNextDay(services);
+  const upload = runBackupNextDay(services);
   await vi.waitUntil(() => resumeUpload);
   return () => {
     resumeUpload();
@@ -61,9 +61,13 @@ describe("before the first backup", () => {
     expect(server.getUploadCount()).toBe(0);
   });
 
-  it("creates one code and uploads once when switched on twice", async () => {
+  it("creates one code when switched on twice", async () => {
     await Promise.all([enableCloudBackup(phone), enableCloudBackup(phone)]);
     expect([...server.backups.keys()]).toEqual([(await getState()).code]);
+  });
+
+  it("uploads once when switched on twice", async () => {
+    await Promise.all([enableCloudBackup(phone), enableCloudBackup(phone)]);
     expect(server.getUploadCount()).toBe(1);
   });
 
@@ -104,7 +108,7 @@ describe("daily uploads", () => {
 
   it("counts overlapping triggers as one attempt", async () => {
     server.setFailureMode("offline");
-    await Promise.all([runNextDay(), runCloudBackupIfDue(phone), runCloudBackupIfDue(phone)]);
+    await Promise.all([runBackupNextDay(), runCloudBackupIfDue(phone), runCloudBackupIfDue(phone)]);
     expect((await getState()).failureCount).toBe(1);
   });
 
@@ -112,13 +116,13 @@ describe("daily uploads", () => {
     server.setFailureMode(failureMode);
     const statuses = [];
     for (let count = 0; count < 3; count++)
-      statuses.push((await runNextDay().then(getState)).status);
+      statuses.push((await runBackupNextDay().then(() => getState())).status);
     expect(statuses).toEqual(["pending", "pending", "failed"]);
   });
 
   it("recovers from lost responses without a conflict", async () => {
     server.setFailureMode("lostResponse");
-    for (let count = 0; count < 3; count++) await runNextDay();
+    for (let count = 0; count < 3; count++) await runBackupNextDay();
     server.setFailureMode(null);
     await runCloudBackupIfDue(phone);
     expect(await getState()).toMatchObject({
@@ -129,19 +133,19 @@ describe("daily uploads", () => {
 
   it("reports an oversized backup at once", async () => {
     vi.spyOn(server, "uploadBackup").mockResolvedValue({ kind: "tooLarge" });
-    await runNextDay();
+    await runBackupNextDay();
     expect(await getState()).toMatchObject({ status: "failed", uploadError: "tooLarge" });
   });
 
   it("counts a backup that cannot be created as a failure", async () => {
     phone.sqlFaults.fault = { pattern: /group_concat/, message: "disk I/O error" };
-    await runNextDay();
+    await runBackupNextDay();
     expect(await getState()).toMatchObject({ status: "pending", uploadError: "internal" });
   });
 
   it("never replaces records with an empty database", async () => {
     await deleteTopic(phone, "water");
-    await runNextDay();
+    await runBackupNextDay();
     expect(getCloudTopicName((await getState()).code)).toBe("Water");
   });
 
@@ -172,7 +176,7 @@ it("restores the phone's own backup although its daily upload ran during the con
   await enableCloudBackup(phone);
   await saveTopic(phone, "water", buildTopic({ name: "Mistake" }));
   const restore = await prepareCloudRestore(phone, (await getState()).code);
-  await runNextDay();
+  await runBackupNextDay();
 
   await restore.commitRestore();
 
@@ -184,10 +188,10 @@ describe("undoing a file restore", () => {
     const newPhone = { ...(await createNodeServices()), backupClient: server };
     await enableCloudBackup(newPhone);
     await restoreFile(newPhone, (await createBackupFile(phone)).bytes);
-    await runNextDay(newPhone);
+    await runBackupNextDay(newPhone);
 
     await undoLatestRestore(newPhone);
-    await runNextDay(newPhone);
+    await runBackupNextDay(newPhone);
 
     const { backupJson } = server.backups.get((await getState(newPhone)).code);
     expect(JSON.parse(backupJson).records).toHaveLength(1);
@@ -199,7 +203,7 @@ describe("undoing a file restore", () => {
     await deleteCloudBackup(phone, await getState());
 
     await undoLatestRestore(phone);
-    await runNextDay();
+    await runBackupNextDay();
 
     expect(server.backups.size).toBe(0);
   });
@@ -223,7 +227,7 @@ describe("restoring on a second phone", () => {
 
   it("continues the daily backup under the same code", async () => {
     await restoreFromCloud();
-    await runNextDay(newPhone);
+    await runBackupNextDay(newPhone);
     expect(await getState(newPhone)).toMatchObject({
       code,
       status: "ok",
@@ -240,23 +244,23 @@ describe("restoring on a second phone", () => {
     await expect(restoreFromCloud()).rejects.toMatchObject({ code: errorCode });
   });
 
-  it("takes nothing over before the user confirms", async () => {
+  it("does not claim the backup before the user confirms", async () => {
     await prepareCloudRestore(newPhone, code);
-    await runNextDay();
+    await runBackupNextDay();
     expect((await getState()).status).toBe("ok");
   });
 
   it("refuses a download that the first phone has since replaced", async () => {
     const restore = await prepareCloudRestore(newPhone, code);
-    await runNextDay();
+    await runBackupNextDay();
     await expect(restore.commitRestore()).rejects.toMatchObject({ code: "outdatedRevision" });
     expect((await readAllData(newPhone)).topics[0].name).toBe("Coffee");
   });
 
   it("stops the first phone after one refused upload", async () => {
     await restoreFromCloud();
-    await runNextDay();
-    await runNextDay();
+    await runBackupNextDay();
+    await runBackupNextDay();
     expect(await getState()).toMatchObject({
       status: "failed",
       uploadError: "conflict",
@@ -266,7 +270,7 @@ describe("restoring on a second phone", () => {
 
   it("lets the first phone continue with a new code", async () => {
     await restoreFromCloud();
-    await runNextDay();
+    await runBackupNextDay();
     await Promise.all([switchToNewCode(phone), switchToNewCode(phone)]);
     expect([...server.backups.keys()]).toEqual([code, (await getState()).code]);
   });
@@ -277,7 +281,7 @@ describe("restoring on a second phone", () => {
     expect(server.backups.has(code)).toBe(true);
   });
 
-  it("ignores the result of an upload that the restore overtook", async () => {
+  it("ignores the result of an upload that finishes after the restore", async () => {
     await enableCloudBackup(newPhone);
     const finishUpload = await startSlowUpload(newPhone);
     await restoreFromCloud();
@@ -286,13 +290,27 @@ describe("restoring on a second phone", () => {
     expect(await getState(newPhone)).toEqual(restoredState);
   });
 
-  it("puts back the previous code on Undo, and uploads the previous data only there", async () => {
+  it("does not replace the restored records with an empty database", async () => {
+    await restoreFromCloud();
+    await deleteTopic(newPhone, "water");
+    await runBackupNextDay(newPhone);
+    expect(JSON.parse(server.backups.get(code).backupJson).records).toHaveLength(1);
+  });
+
+  it("returns to the previous code on Undo", async () => {
     await enableCloudBackup(newPhone);
     const previousCode = (await getState(newPhone)).code;
     await restoreFromCloud();
     await undoLatestRestore(newPhone);
-    await runNextDay(newPhone);
+    await runBackupNextDay(newPhone);
     expect((await getState(newPhone)).code).toBe(previousCode);
+  });
+
+  it("does not upload the previous data under the restored code after Undo", async () => {
+    await enableCloudBackup(newPhone);
+    await restoreFromCloud();
+    await undoLatestRestore(newPhone);
+    await runBackupNextDay(newPhone);
     expect(getCloudTopicName(code)).toBe("Water");
   });
 });

@@ -124,7 +124,7 @@ describe("restoring", () => {
     expect((await loadSettings(phone)).hour24).toBe(false);
   });
 
-  it("withdraws a pending Undo", async () => {
+  it("dismisses a toast that offers Undo", async () => {
     showToast({ kind: "success", message: "Deleted", action: { label: "Undo", onPress() {} } });
     await restoreFile(await createPhone(), FIXTURE_BYTES);
     expect(useToastStore.getState().toast).toBeNull();
@@ -147,7 +147,7 @@ describe("restoring", () => {
 });
 
 describe("undoing a restore", () => {
-  it("puts back the data and the settings", async () => {
+  it("restores the previous data and settings", async () => {
     const phone = await createPhone();
     const savedBefore = await readSavedJson(phone);
     await restoreFile(phone, FIXTURE_BYTES);

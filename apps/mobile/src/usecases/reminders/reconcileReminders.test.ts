@@ -26,7 +26,7 @@ async function createServices({ now = "09:00", loggedTimes = ["08:00"], topics =
   return services;
 }
 
-/** Waits for the reconciliation that `change` starts. Its own call uses an empty app. */
+/** Waits for the reconciliation that `change` starts, by queueing one for empty services after it. */
 async function applyChange(change) {
   const result = await change;
   await reconcileReminders(await createNodeServices());
@@ -125,6 +125,14 @@ describe("after a record change", () => {
     await reconcileReminders(services);
 
     expect(getPendingTimes(services)).toEqual(["15:00:00"]);
+  });
+
+  it("logs a failure of the scheduler", async () => {
+    const services = await createServices();
+    vi.spyOn(services.reminderScheduler, "scheduleReminder").mockRejectedValueOnce(new Error());
+
+    await applyChange(saveRecordAt(services, "09:00"));
+
     expect(services.loggedErrors).toMatchObject([{ message: "reconcileReminders failed" }]);
   });
 });
@@ -152,7 +160,7 @@ describe("after a topic or settings change", () => {
     expect(await listScheduledReminderRows(services.database)).toEqual([]);
   });
 
-  it("translates the default text and the channel name", async () => {
+  it("translates the default text", async () => {
     const services = await createServices();
 
     await applyChange(updateSettings(services, { language: "de" }));
@@ -160,6 +168,13 @@ describe("after a topic or settings change", () => {
     expect(services.reminderScheduler.getPendingReminders()[0].body).toBe(
       "6\u00a0h seit deinem letzten Eintrag",
     );
+  });
+
+  it("translates the channel name", async () => {
+    const services = await createServices();
+
+    await applyChange(updateSettings(services, { language: "de" }));
+
     expect(services.reminderScheduler.channelName).toBe("Erinnerungen");
   });
 });
@@ -200,9 +215,9 @@ describe("without a data change", () => {
     expect(getPendingTimes(services)).toEqual(["14:00:00"]);
   });
 
-  it("cancels everything when permission is withdrawn", async () => {
+  it.each(["denied", "undetermined"])("cancels all when permission becomes %s", async (status) => {
     const services = await createServices();
-    services.reminderScheduler.permissionStatus = "denied";
+    services.reminderScheduler.permissionStatus = status;
 
     await reconcileReminders(services);
 
@@ -226,7 +241,7 @@ describe("around the due time", () => {
     expect(services.reminderScheduler.calls).toEqual([]);
   });
 
-  it("schedules a new reminder that is due in 1 second 2 seconds ahead", async () => {
+  it("delays a new reminder to the minimum lead time of 2 seconds", async () => {
     const services = await createServices({ now: "13:59:59" });
 
     expect(getPendingTimes(services)).toEqual(["14:00:01"]);

@@ -1,8 +1,14 @@
-import { parseLocalTime } from "@meantime/dev/builders";
+import { buildRecord, buildTopic, parseLocalTime } from "@meantime/dev/builders";
+import { createNodeServices } from "@meantime/dev/nodeServices";
 import { formatFileDate } from "@meantime/domain";
 import { expect, it } from "vitest";
 
-import { findPeriodError, findRequestError, getPresetPeriod } from "./reportRequest";
+import {
+  countReportRecords,
+  findPeriodError,
+  findRequestError,
+  getPresetPeriod,
+} from "./reportRequest";
 
 function buildPeriod(firstDay, lastDay) {
   return {
@@ -47,4 +53,14 @@ it.each([
   const request = { ...buildPeriod("2027-01-01", "2027-01-31"), topicIds };
 
   expect(findRequestError(request, recordCount)).toBe(expectedError);
+});
+
+it("includes scheduled records in a request's record count", async () => {
+  const records = [buildRecord("2027-01-14 08:00"), buildRecord("2027-01-15 08:00")];
+  const { database, clock } = await createNodeServices({ topics: [buildTopic()], records });
+  const request = { ...buildPeriod("2027-01-01", "2027-01-31"), topicIds: ["water"] };
+
+  const recordCounts = await countReportRecords(database, request, clock.getTime());
+
+  expect(recordCounts.get("water")).toBe(2);
 });

@@ -24,6 +24,10 @@ describe("streaks and logging rate", () => {
     expect((await loadStatistics(buildJanuaryRecords([11, 12]))).currentStreak).toBe(0);
   });
 
+  it("counts a record at exactly the current time towards the streak", async () => {
+    expect((await loadStatistics([buildRecord("2027-01-14 15:20")])).currentStreak).toBe(1);
+  });
+
   it("finds the longest streak in the past", async () => {
     expect((await loadStatistics(buildJanuaryRecords([2, 3, 4, 13, 14]))).longestStreak).toBe(3);
   });
@@ -32,7 +36,7 @@ describe("streaks and logging rate", () => {
     expect((await loadStatistics(buildJanuaryRecords([5, 5, 9]))).loggingRate).toBe(0.2);
   });
 
-  it("counts only the days of a range that have come since the first record", async () => {
+  it("counts only the days of a range between the first record and today", async () => {
     const january = {
       start: parseLocalTime("2027-01-01 00:00"),
       end: parseLocalTime("2027-02-01 00:00"),

@@ -11,13 +11,13 @@ async function createHistory(valuesByTime, { now = "2027-01-14 15:20", cumulativ
   const records = Object.entries(valuesByTime).map(([time, value]) => buildRecord(time, { value }));
   const { database } = await createNodeServices({ topics: [topic], records });
   const nowMs = parseLocalTime(now);
-  const select = (unit, { time = now, weekStart = "mon" } = {}) => ({
+  const buildSelection = (unit, { time = now, weekStart = "mon" } = {}) => ({
     unit,
     time: parseLocalTime(time),
     weekStart,
   });
   const loadSeries = (unit, options?) =>
-    loadPeriodSeries(database, topic, select(unit, options), nowMs);
+    loadPeriodSeries(database, topic, buildSelection(unit, options), nowMs);
   const readValues = (metric, buckets) =>
     buckets.map((bucket) => getMetricValue(metric, bucket, nowMs));
   return {
@@ -29,7 +29,7 @@ async function createHistory(valuesByTime, { now = "2027-01-14 15:20", cumulativ
     loadComparison: async (metric, unit, options?) =>
       readValues(
         metric,
-        await loadComparisonBuckets(database, topic.id, select(unit, options), nowMs),
+        await loadComparisonBuckets(database, topic.id, buildSelection(unit, options), nowMs),
       ),
   };
 }
@@ -37,9 +37,14 @@ async function createHistory(valuesByTime, { now = "2027-01-14 15:20", cumulativ
 describe("periods", () => {
   const SUNDAY_AND_MONDAY = { "2027-01-10 09:00": 1, "2027-01-11 09:00": 0.5 };
 
-  it("adds a day's values into its bar, with zero for past days and gaps for future ones", async () => {
+  it("sums a day's values into its bar", async () => {
     const { loadBars } = await createHistory({ "2027-01-11 08:00": 2, "2027-01-11 19:00": 3 });
-    expect(await loadBars("sum", "week")).toEqual([5, 0, 0, 0, null, null, null]);
+    expect((await loadBars("sum", "week"))[0]).toBe(5);
+  });
+
+  it("gives a day without records a sum of zero, or null when it is in the future", async () => {
+    const { loadBars } = await createHistory({ "2027-01-11 08:00": 2 });
+    expect((await loadBars("sum", "week")).slice(1)).toEqual([0, 0, 0, null, null, null]);
   });
 
   it("splits a day, a week, a month and a year into hours, days, days and months", async () => {

@@ -91,22 +91,22 @@ function listValues(records) {
   return records.map((record) => record.value).filter((value) => value !== null);
 }
 
-function addValues(values) {
+function sumValues(values) {
   return values.reduce((total, value) => total + Math.round(value * 100), 0) / 100;
 }
 
-function listGaps(records) {
+function listIntervalDurations(records) {
   return records.slice(1).map((record, index) => record.loggedAt - records[index].loggedAt);
 }
 
 function computeMetrics(records, { start, end }, now) {
   if (start > now) return Object.fromEntries(METRICS.map((metric) => [metric, null]));
-  const inside = records.filter(
+  const recordsInRange = records.filter(
     ({ loggedAt }) => start <= loggedAt && loggedAt < end && loggedAt <= now,
   );
-  const values = listValues(inside);
+  const values = listValues(recordsInRange);
   const previous = listValues(records.filter(({ loggedAt }) => loggedAt < start)).at(-1);
-  const sum = addValues(values);
+  const sum = sumValues(values);
   const hours = end <= now ? (end - start) / HOUR_MS : Math.max(1, (now - start) / HOUR_MS);
   const days = getDayNumber(Math.min(now, end - 1)) - getDayNumber(start) + 1;
   return {
@@ -115,25 +115,25 @@ function computeMetrics(records, { start, end }, now) {
     averagePerDay: roundAverage(sum / days),
     averagePerLog: values.length > 0 ? roundAverage(sum / values.length) : null,
     lastValue: values.at(-1) ?? null,
-    logCount: inside.length,
+    logCount: recordsInRange.length,
     difference:
-      values.length > 0 && previous !== undefined ? addValues([values.at(-1), -previous]) : null,
+      values.length > 0 && previous !== undefined ? sumValues([values.at(-1), -previous]) : null,
   };
 }
 
 function computeIntervalFigures(records) {
-  const gaps = listGaps(records);
-  if (gaps.length === 0) return null;
+  const durations = listIntervalDurations(records);
+  if (durations.length === 0) return null;
   return {
-    shortestMs: Math.floor(Math.min(...gaps) / MINUTE_MS) * MINUTE_MS,
-    averageMs: gaps.reduce((total, gap) => total + gap) / gaps.length,
-    longestMs: Math.max(...gaps),
+    shortestMs: Math.floor(Math.min(...durations) / MINUTE_MS) * MINUTE_MS,
+    averageMs: durations.reduce((total, duration) => total + duration) / durations.length,
+    longestMs: Math.max(...durations),
   };
 }
 
 function computeOverallStatistics(allRecords, now, { start, end }) {
-  const inside = allRecords.filter(({ loggedAt }) => start <= loggedAt && loggedAt < end);
-  const records = inside.filter(({ loggedAt }) => loggedAt <= now);
+  const recordsInRange = allRecords.filter(({ loggedAt }) => start <= loggedAt && loggedAt < end);
+  const records = recordsInRange.filter(({ loggedAt }) => loggedAt <= now);
   const days = new Set(records.map((record) => getDayNumber(record.loggedAt)));
   const countStreak = (day) => (days.has(day) ? 1 + countStreak(day - 1) : 0);
   const lastTime = Math.min(now, end - 1);
@@ -153,7 +153,7 @@ function computeOverallStatistics(allRecords, now, { start, end }) {
     longestStreak: Math.max(0, ...[...days].map(countStreak)),
     highest: findValue(Math.max(...listValues(records))),
     lowest: findValue(Math.min(...listValues(records))),
-    intervals: computeIntervalFigures(inside),
+    intervals: computeIntervalFigures(recordsInRange),
   };
 }
 
@@ -205,7 +205,7 @@ describe("statistics of random records, against a reference calculation", () => 
       const { total, changeSinceFirst } = await loadPeriodSeries(database, TOPIC, selection, now);
       const { lastValue } = computeMetrics(records, total, now);
       expect(changeSinceFirst).toBe(
-        lastValue === null ? null : addValues([lastValue, -listValues(records)[0]]),
+        lastValue === null ? null : sumValues([lastValue, -listValues(records)[0]]),
       );
     }));
 
@@ -226,9 +226,9 @@ describe("statistics of random records, against a reference calculation", () => 
 
   it("finds the shortest interval when no two records share a minute", () =>
     checkHistories(async ({ records }) => {
-      const gaps = listGaps(records);
+      const durations = listIntervalDurations(records);
       const spacedRecords = records.filter(
-        (_, index) => index === 0 || gaps[index - 1] >= MINUTE_MS,
+        (_, index) => index === 0 || durations[index - 1] >= MINUTE_MS,
       );
       expect(await loadIntervalFigures(await createDatabase(spacedRecords), TOPIC.id)).toEqual(
         computeIntervalFigures(spacedRecords),
@@ -271,18 +271,20 @@ describe("statistics of random records, against a reference calculation", () => 
       const second =
         first.olderCursor && (await loadTimelinePage(database, scope, first.olderCursor, now));
       const intervals = listIntervals([...first.records, ...(second?.records ?? [])]);
-      expect(intervals.map((interval) => interval.durationMs)).toEqual(listGaps(records).reverse());
+      expect(intervals.map((interval) => interval.durationMs)).toEqual(
+        listIntervalDurations(records).reverse(),
+      );
     }));
 
-  it("takes the usual interval from the middle of the last 30", () =>
+  it("gives the median of the last 30 intervals as the usual interval", () =>
     checkHistories(async ({ database, now, records }) => {
       const page = await loadTimelinePage(database, { topicIds: [TOPIC.id] }, null, now);
-      let gaps = listGaps(records)
+      let durations = listIntervalDurations(records)
         .slice(-30)
         .sort((a, b) => a - b);
-      while (gaps.length > 2) gaps = gaps.slice(1, -1);
+      while (durations.length > 2) durations = durations.slice(1, -1);
       expect(getUsualInterval(listIntervals(page.records))).toBe(
-        gaps.length === 0 ? null : (gaps[0] + gaps.at(-1)) / 2,
+        durations.length === 0 ? null : (durations[0] + durations.at(-1)) / 2,
       );
     }));
 });
