@@ -17,14 +17,6 @@ import {
   type TimelineScope,
 } from "../../usecases/timelinePages";
 
-/**
- * A write refetches every loaded page, so a list that reaches the maximum drops its farthest pages.
- * The `maxPages` option is unsuitable: it can leave the item count unchanged, and FlashList then
- * loses the scroll position.
- */
-const MAX_PAGE_COUNT = 10;
-const RETAINED_PAGE_COUNT = 4;
-
 export type TimelineData = InfiniteData<TimelinePage>;
 type PagingDirection = "older" | "newer";
 
@@ -36,7 +28,11 @@ type TimelineQueryOptions = InfiniteQueryObserverOptions<
   TimelinePosition
 >;
 
-/** `listId` keeps lists of the same scope apart, since each holds the pages near its viewport. */
+/**
+ * `listId` keeps lists of the same scope apart, since each holds the pages that it has scrolled
+ * through. There is no `maxPages`: when leading rows are removed, Android first clamps the scroll
+ * offset to the shorter content and FlashList then corrects it again, so the list jumps.
+ */
 export function createTimelineQueryOptions(
   services: AppServices,
   listId: string,
@@ -55,16 +51,6 @@ export function createTimelineQueryOptions(
   };
 }
 
-function dropFarthestPages(queryKey: QueryKey, direction: PagingDirection): void {
-  const data = queryClient.getQueryData<TimelineData>(queryKey);
-  if (!data || data.pages.length < MAX_PAGE_COUNT) return;
-  const start = direction === "older" ? data.pages.length - RETAINED_PAGE_COUNT : 0;
-  queryClient.setQueryData<TimelineData>(queryKey, {
-    pages: data.pages.slice(start, start + RETAINED_PAGE_COUNT),
-    pageParams: data.pageParams.slice(start, start + RETAINED_PAGE_COUNT),
-  });
-}
-
 /** Extends the loaded pages of `query` in `direction`. A failure becomes the query's error. */
 export async function fetchAdjacentPage(
   query: InfiniteQueryObserverResult<TimelineData>,
@@ -75,7 +61,6 @@ export async function fetchAdjacentPage(
   if (queryClient.isFetching({ queryKey }) > 0) await query.refetch({ cancelRefetch: false });
   const pages = queryClient.getQueryData<TimelineData>(queryKey)?.pages ?? [];
   if (!(direction === "older" ? pages.at(-1)?.olderCursor : pages[0]?.newerCursor)) return;
-  dropFarthestPages(queryKey, direction);
   const fetchPage = direction === "older" ? query.fetchNextPage : query.fetchPreviousPage;
   await fetchPage({ cancelRefetch: false });
 }

@@ -16,7 +16,7 @@ export type TimelineQuery = {
   isError: boolean;
   refetch(): unknown;
   hasNewerPage: boolean;
-  /** Make a list load pages in both directions and drop distant ones. */
+  /** Make a list load pages in both directions. */
   pagingProps: Pick<FlashListProps<unknown>, "onStartReached" | "onEndReached">;
 };
 
