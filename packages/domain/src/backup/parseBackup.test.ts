@@ -49,6 +49,8 @@ describe("the version 1 fixture", () => {
 describe("ordinary variations", () => {
   it.each([
     ["a timestamp with an offset", { loggedAt: "2027-01-12T11:53:00.000+05:45" }],
+    ["a timestamp with a space before the time", { loggedAt: "2027-01-12 06:08:00+00:00" }],
+    ["a timestamp whose offset has no colon", { loggedAt: "2027-01-12T11:53:00+0545" }],
     ["a timestamp without milliseconds", { loggedAt: "2027-01-12T06:08:00Z" }],
     ["a timestamp without seconds", { loggedAt: "2027-01-12T06:08Z" }],
     ["a timestamp with microseconds", { loggedAt: "2027-01-12T06:08:00.000000+00:00" }],
