@@ -16,8 +16,15 @@ export async function openExpoSqlite(fileName: string): Promise<SqlConnection> {
   async function query<Row>(sql: string, parameters?: SqlParameters): Promise<Row[]> {
     const statement = statementsBySql.get(sql) ?? (await sqlite.prepareAsync(sql));
     statementsBySql.set(sql, statement);
-    const result = await statement.executeAsync<Row>(toBindParameters(parameters));
-    return result.getAllAsync();
+    try {
+      const result = await statement.executeAsync<Row>(toBindParameters(parameters));
+      return await result.getAllAsync();
+    } catch (error) {
+      // A cursor that stayed open would lock its table. Finalising reports the same error again.
+      statementsBySql.delete(sql);
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
   }
 
   return {
