@@ -71,7 +71,7 @@ export function ToastHost(): ReactElement | null {
           accessible={false}
           disabled={!isPressable}
           onPress={dismissToast}
-          className="shrink grow basis-36 py-2.5"
+          className="max-w-full grow basis-36 py-2.5"
         >
           <AppText variant="label" weight="medium" tone="inverse">
             {message}

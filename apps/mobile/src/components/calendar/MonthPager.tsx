@@ -88,7 +88,7 @@ export function MonthPager({
           aria-label={t("monthGrid.chooseMonth", { month: title })}
           aria-expanded={isYearVisible}
           onPress={() => setIsYearVisible(!isYearVisible)}
-          className="min-h-11 shrink grow flex-row items-center gap-1 ps-1"
+          className="min-h-11 max-w-full grow flex-row items-center gap-1 ps-1"
         >
           <AppText weight="semibold" className="shrink">
             {title}

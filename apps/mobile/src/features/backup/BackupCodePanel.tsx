@@ -30,7 +30,7 @@ export function BackupCodePanel({ code }: { code: string }): ReactElement {
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-end rounded-control bg-surfaceMuted py-2 ps-3 pe-1">
-        <View className="shrink grow">
+        <View className="max-w-full grow">
           <AppText variant="caption" tone="secondary">
             {t("cloud.code")}
           </AppText>

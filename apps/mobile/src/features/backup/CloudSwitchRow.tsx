@@ -65,7 +65,7 @@ export function CloudSwitchRow({ state, disabled, onPress }: CloudSwitchRowProps
       className="flex-row flex-wrap items-center justify-end gap-x-3"
     >
       {!isCompact && <IconDisc icon={icon} size={44} palette={palette} />}
-      <View className={isCompact ? "shrink grow" : "flex-1"}>
+      <View className={isCompact ? "max-w-full grow" : "flex-1"}>
         <AppText weight="semibold">{t("cloud.title")}</AppText>
         {lines.map((line) => (
           <AppText key={line} variant="caption" tone="secondary">

@@ -46,7 +46,7 @@ export function DailyTotalsCard({
   return (
     <Card className="px-4">
       <View className="-me-2 flex-row flex-wrap items-center justify-end py-2">
-        <View className="shrink grow">
+        <View className="max-w-full grow">
           <AppText role="heading" weight="semibold">
             {t("chart.title")}
           </AppText>

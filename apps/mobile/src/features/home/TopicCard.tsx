@@ -40,7 +40,7 @@ export const TopicCard = memo(function TopicCard({
         aria-label={topic.name}
         aria-valuetext={spokenSummary}
         onPress={() => navigation.navigate("TopicDetail", { topicId: topic.id })}
-        className="min-h-20 shrink grow flex-row items-center gap-3 py-2 ps-3 pe-1"
+        className="min-h-20 max-w-full grow flex-row items-center gap-3 py-2 ps-3 pe-1"
         style={{ flexBasis: iconSize + SPACING_WIDTH + MIN_TEXT_WIDTH * fontScale }}
       >
         <TopicIcon topic={topic} size={iconSize} progress={reminderProgress} />
