@@ -1,6 +1,6 @@
 import { isRightToLeft } from "@meantime/i18n";
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { useSettings } from "../state/settingsStore";
 import {
@@ -66,12 +66,12 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
       className={`${size} ${isNested ? "" : lineHeight} ${TONE_CLASSES[tone]} ${ALIGN_CLASSES[align]} ${className}`}
-      style={[
+      style={StyleSheet.flatten([
         getFontStyle(weight, language),
         { writingDirection: isRightToLeft(language) ? "rtl" : "ltr" },
         color !== undefined && { color },
         style,
-      ]}
+      ])}
       {...textProps}
     />
   );

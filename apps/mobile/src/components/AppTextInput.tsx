@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { cssInterop } from "nativewind";
 import { type ReactElement, useContext, useEffect, useRef, useState } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { useSettings } from "../state/settingsStore";
 import {
@@ -73,7 +73,7 @@ export function AppTextInput({
       cursorColor={colors.text}
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
       className={`min-h-11 min-w-0 text-text ${VARIANT_CLASSES[variant].size} ${className}`}
-      style={[
+      style={StyleSheet.flatten([
         getFontStyle(weight, language),
         { textAlign: align === "center" ? "center" : startSide },
         hasError && {
@@ -83,7 +83,7 @@ export function AppTextInput({
           outlineColor: colors.danger,
         },
         style,
-      ]}
+      ])}
       {...inputProps}
     />
   );

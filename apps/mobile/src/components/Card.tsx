@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { CARD_SHADOW } from "../theme/shadows";
 
@@ -7,7 +7,7 @@ export function Card({ className = "", style, ...viewProps }: ViewProps): ReactE
   return (
     <View
       className={`rounded-card border border-border bg-surface ${className}`}
-      style={[CARD_SHADOW, style]}
+      style={StyleSheet.flatten([CARD_SHADOW, style])}
       {...viewProps}
     />
   );

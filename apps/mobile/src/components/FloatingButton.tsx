@@ -18,7 +18,7 @@ export function FloatingButton({ bottom, ...buttonProps }: FloatingButtonProps):
   return (
     <View
       className="absolute max-w-[90%] self-center rounded-full bg-background"
-      style={[FLOATING_SHADOW, { bottom }]}
+      style={{ ...FLOATING_SHADOW, bottom }}
     >
       <Button {...buttonProps} isPill />
     </View>
