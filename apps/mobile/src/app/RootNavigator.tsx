@@ -1,7 +1,14 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type RouteProp,
+  type Theme,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
+import { DoubleTapBlocker } from "../components/DoubleTapBlocker";
 import { BackupScreen } from "../features/backup/BackupScreen";
 import { CategoriesScreen } from "../features/categories/CategoriesScreen";
 import { CategoryDetailScreen } from "../features/categories/CategoryDetailScreen";
@@ -39,6 +46,13 @@ function useNavigationTheme(): Theme {
 export function RootNavigator(): ReactElement {
   // React Navigation's own lookup gives up after 150 ms, which a cold start can exceed.
   const linking = { ...LINKING, getInitialURL: useServices().device.getLaunchUrl };
+  const [focusedRouteKey, setFocusedRouteKey] = useState("");
+
+  function handleFocus({ key, name }: RouteProp<RootStackParamList>): void {
+    setFocusedRouteKey(key);
+    useToastStore.setState({ hasBottomBar: ROUTES_WITH_BOTTOM_BAR.includes(name) });
+  }
+
   return (
     <NavigationContainer
       linking={linking}
@@ -49,8 +63,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenListeners={({ route }) => ({
-          focus: () =>
-            useToastStore.setState({ hasBottomBar: ROUTES_WITH_BOTTOM_BAR.includes(route.name) }),
+          focus: () => handleFocus(route),
         })}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
@@ -82,6 +95,7 @@ export function RootNavigator(): ReactElement {
           />
         </Stack.Group>
       </Stack.Navigator>
+      <DoubleTapBlocker contentKey={focusedRouteKey} />
       <ReminderLifecycle />
     </NavigationContainer>
   );

@@ -7,6 +7,7 @@ import { ThemeScope } from "../theme/ThemeScope";
 import { useAccentPalette } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { DoubleTapBlocker } from "./DoubleTapBlocker";
 import { IconDisc } from "./IconDisc";
 
 type DialogProps = {
@@ -49,6 +50,7 @@ export function Dialog({ icon, title, message, onDismiss, children }: DialogProp
             <View className="gap-2 pt-3">{children}</View>
           </View>
         </ScrollView>
+        <DoubleTapBlocker contentKey={title} />
       </ThemeScope>
     </Modal>
   );

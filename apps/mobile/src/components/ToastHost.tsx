@@ -1,7 +1,7 @@
 import { joinFacts } from "@meantime/i18n";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,12 +13,11 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 import { useIsCompact } from "./useIsCompact";
+import { useIsDoubleTapOver } from "./useIsDoubleTapOver";
 
 const TOAST_DURATION_MS = 6000;
 /** A screen-reader user has to find Undo first. */
 const SCREEN_READER_TOAST_DURATION_MS = 20_000;
-/** A toast can appear under the second tap of a double tap on Save, which must not press Undo. */
-const PRESS_DELAY_MS = 500;
 /** The lower offset puts the toast over Home's floating button. */
 const BOTTOM_OFFSETS = { withoutBar: 14, aboveBar: 72 };
 
@@ -33,21 +32,13 @@ function useToastLifetime(toast: Toast | null): void {
   }, [toast]);
 }
 
-function useIsPressable(toast: Toast | null): boolean {
-  const [pressableToast, setPressableToast] = useState<Toast | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setPressableToast(toast), PRESS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-  return pressableToast === toast;
-}
-
 export function ToastHost(): ReactElement | null {
   const { toast, hasBottomBar } = useToastStore();
   const { textInverse } = useColors();
   const bottom =
     useSafeAreaInsets().bottom + BOTTOM_OFFSETS[hasBottomBar ? "aboveBar" : "withoutBar"];
-  const isPressable = useIsPressable(toast);
+  // The toast appears where Save was, so a double tap would otherwise press Undo.
+  const isPressable = useIsDoubleTapOver(toast);
   const isCompact = useIsCompact();
   useToastLifetime(toast);
   if (!toast) return null;
