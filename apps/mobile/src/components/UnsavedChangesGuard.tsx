@@ -3,6 +3,7 @@ import { type ReactElement, type RefObject, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
+import type { SubmissionStatus } from "../state/useFormSubmission";
 import { ConfirmDialog } from "./Dialog";
 
 /** iOS cannot dismiss a route while the dialog above it is still being dismissed. */
@@ -10,22 +11,23 @@ const DIALOG_DISMISSAL_MS = Platform.OS === "ios" ? 500 : 0;
 
 type UnsavedChangesGuardProps = {
   hasChanges: boolean;
-  /** True once the form has saved or deleted. A ref, because it navigates before it re-renders. */
-  isFinishedRef: RefObject<boolean>;
+  /** A ref, because a form that has saved navigates before it re-renders. */
+  statusRef: RefObject<SubmissionStatus>;
 };
 
 /** Asks before any navigation removes a screen that has unsaved changes. */
 export function UnsavedChangesGuard({
   hasChanges,
-  isFinishedRef,
+  statusRef,
 }: UnsavedChangesGuardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data }) => {
-    if (isFinishedRef.current) navigation.dispatch(data.action);
-    else setPendingAction(data.action);
+    // A running write cannot be discarded. The form closes when it succeeds.
+    if (statusRef.current === "succeeded") navigation.dispatch(data.action);
+    else if (statusRef.current === "idle") setPendingAction(data.action);
   });
 
   if (!pendingAction) return null;

@@ -3,13 +3,15 @@ import { type RefObject, useEffect, useRef, useState } from "react";
 import { useServices } from "./servicesContext";
 import { getWriteErrorMessage, showWriteErrorToast } from "./toastStore";
 
+export type SubmissionStatus = "idle" | "running" | "succeeded";
+
 type FormSubmission = {
   /** Runs `write`, then `onSuccess`. Ignored while a write is running, and after one succeeds. */
   submitWrite<Result>(
     write: () => Promise<Result>,
     onSuccess: (result: Result) => void,
   ): Promise<void>;
-  isFinishedRef: RefObject<boolean>;
+  statusRef: RefObject<SubmissionStatus>;
   errorMessage: string | undefined;
 };
 
@@ -17,8 +19,7 @@ type FormSubmission = {
 export function useFormSubmission(): FormSubmission {
   const { logError } = useServices();
   const isMountedRef = useRef(false);
-  const isRunningRef = useRef(false);
-  const isFinishedRef = useRef(false);
+  const statusRef = useRef<SubmissionStatus>("idle");
   const [errorMessage, setErrorMessage] = useState<string>();
 
   useEffect(() => {
@@ -29,21 +30,21 @@ export function useFormSubmission(): FormSubmission {
   }, []);
 
   const submitWrite: FormSubmission["submitWrite"] = async (write, onSuccess) => {
-    if (isRunningRef.current || isFinishedRef.current) return;
-    isRunningRef.current = true;
+    if (statusRef.current !== "idle") return;
+    statusRef.current = "running";
     await write().then(
       (result) => {
-        isFinishedRef.current = true;
+        statusRef.current = "succeeded";
         onSuccess(result);
       },
       (error) => {
+        statusRef.current = "idle";
         logError("Form submission failed", error);
         if (isMountedRef.current) setErrorMessage(getWriteErrorMessage(error));
         else showWriteErrorToast(error);
       },
     );
-    isRunningRef.current = false;
   };
 
-  return { submitWrite, isFinishedRef, errorMessage };
+  return { submitWrite, statusRef, errorMessage };
 }

@@ -99,10 +99,7 @@ export function RecordSheet({
           </SheetContent>
         )}
       </RouteSheet>
-      <UnsavedChangesGuard
-        hasChanges={recordForm.hasChanges}
-        isFinishedRef={recordForm.isFinishedRef}
-      />
+      <UnsavedChangesGuard hasChanges={recordForm.hasChanges} statusRef={recordForm.statusRef} />
     </>
   );
 }

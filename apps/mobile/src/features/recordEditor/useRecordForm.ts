@@ -15,7 +15,7 @@ import { type UseFormReturn, useForm } from "react-hook-form";
 
 import { useServices } from "../../state/servicesContext";
 import { useFormatter } from "../../state/settingsStore";
-import { useFormSubmission } from "../../state/useFormSubmission";
+import { type SubmissionStatus, useFormSubmission } from "../../state/useFormSubmission";
 import type { RecordEditorData } from "../../usecases/recordEditorData";
 import { deleteRecord, saveRecord } from "../../usecases/records";
 import { useRecordFeedback } from "./useRecordFeedback";
@@ -28,7 +28,7 @@ type RecordForm = {
   loggedAt: number | null;
   setLoggedAt(loggedAt: number | null): void;
   hasChanges: boolean;
-  isFinishedRef: RefObject<boolean>;
+  statusRef: RefObject<SubmissionStatus>;
   errorMessage: string | undefined;
   submitSave(): Promise<void>;
   submitDelete(): Promise<void>;
@@ -49,7 +49,7 @@ export function useRecordForm(
   const navigation = useNavigation();
   const { numberLocale } = useFormatter();
   const { confirmSave, confirmDeletion } = useRecordFeedback(topic);
-  const { submitWrite, isFinishedRef, errorMessage } = useFormSubmission();
+  const { submitWrite, statusRef, errorMessage } = useFormSubmission();
   const [recordId] = useState(() => record?.id ?? services.device.createId());
   const [initialTime] = useState(
     () => record?.loggedAt ?? getInitialTime(day, services.clock.getTime()),
@@ -97,7 +97,7 @@ export function useRecordForm(
     loggedAt,
     setLoggedAt,
     hasChanges: form.formState.isDirty || loggedAt !== initialTime,
-    isFinishedRef,
+    statusRef,
     errorMessage,
     submitSave: () => submitSave(),
     submitDelete,

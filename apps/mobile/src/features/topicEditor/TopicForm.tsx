@@ -18,7 +18,7 @@ type TopicFormProps = { topicId: string | null; initialDraft: TopicDraft };
 
 export function TopicForm({ topicId, initialDraft }: TopicFormProps): ReactElement {
   const { t } = useTranslation(["topics", "common"]);
-  const { form, isFinishedRef, errorMessage, submitSave, submitDelete } = useTopicForm(
+  const { form, statusRef, errorMessage, submitSave, submitDelete } = useTopicForm(
     topicId,
     initialDraft,
   );
@@ -51,7 +51,7 @@ export function TopicForm({ topicId, initialDraft }: TopicFormProps): ReactEleme
           </View>
         </ScreenScrollView>
       </Screen>
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty} isFinishedRef={isFinishedRef} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} statusRef={statusRef} />
     </FormProvider>
   );
 }

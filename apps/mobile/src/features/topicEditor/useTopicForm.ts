@@ -14,12 +14,12 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../state/servicesContext";
 import { useFormatter } from "../../state/settingsStore";
 import { showToast } from "../../state/toastStore";
-import { useFormSubmission } from "../../state/useFormSubmission";
+import { type SubmissionStatus, useFormSubmission } from "../../state/useFormSubmission";
 import { deleteTopic, saveTopic } from "../../usecases/topics";
 
 type TopicFormState = {
   form: UseFormReturn<TopicFormValues, unknown, TopicFormOutput>;
-  isFinishedRef: RefObject<boolean>;
+  statusRef: RefObject<SubmissionStatus>;
   errorMessage: string | undefined;
   submitSave(): Promise<void>;
   submitDelete(id: string): Promise<void>;
@@ -31,7 +31,7 @@ export function useTopicForm(topicId: string | null, initialDraft: TopicDraft): 
   const services = useServices();
   const navigation = useNavigation();
   const { numberLocale } = useFormatter();
-  const { submitWrite, isFinishedRef, errorMessage } = useFormSubmission();
+  const { submitWrite, statusRef, errorMessage } = useFormSubmission();
   const { defaultValue, templateKey, unit, name } = initialDraft;
 
   const form = useForm<TopicFormValues, unknown, TopicFormOutput>({
@@ -64,5 +64,5 @@ export function useTopicForm(topicId: string | null, initialDraft: TopicDraft): 
     );
   }
 
-  return { form, isFinishedRef, errorMessage, submitSave: () => submitSave(), submitDelete };
+  return { form, statusRef, errorMessage, submitSave: () => submitSave(), submitDelete };
 }
