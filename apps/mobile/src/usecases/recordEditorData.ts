@@ -25,10 +25,12 @@ export async function loadRecordEditorData(
   if (!topic) return null;
   const record = recordId ? await findRecord(executor, recordId) : null;
   const [lastRecord = null] = await listLastRecords(executor, [topicId], now);
+  // A new reading starts from the last one; older ones are not used again.
+  const recentValueCount = topic.cumulative ? 1 : RECENT_VALUE_COUNT;
   return {
     topic,
     record: record?.topicId === topicId ? record : null,
     lastRecord,
-    recentValues: await listRecentValues(executor, topicId, RECENT_VALUE_COUNT),
+    recentValues: await listRecentValues(executor, topicId, recentValueCount),
   };
 }

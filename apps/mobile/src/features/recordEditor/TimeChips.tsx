@@ -32,6 +32,12 @@ export function TimeChips({ topic, value, onChange, onOpenPicker }: TimeChipsPro
     formatter.formatDayAndTime(value ?? now, now),
     isFuture && t("timeline.scheduled"),
   ]);
+  function moveEarlier(offsetMs: number): void {
+    // Seconds that the chip does not show would make an interval look a minute short.
+    const minuteStart = Math.floor((value ?? clock.getTime()) / MINUTE_MS) * MINUTE_MS;
+    onChange(minuteStart - offsetMs);
+  }
+
   return (
     <ChipRow>
       <Chip
@@ -49,7 +55,7 @@ export function TimeChips({ topic, value, onChange, onOpenPicker }: TimeChipsPro
           accessibilityLabel={t("editor.earlier", {
             duration: formatter.formatSpokenDuration(offsetMs),
           })}
-          onPress={() => onChange((value ?? clock.getTime()) - offsetMs)}
+          onPress={() => moveEarlier(offsetMs)}
         />
       ))}
     </ChipRow>

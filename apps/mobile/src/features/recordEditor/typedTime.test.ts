@@ -17,9 +17,21 @@ describe("on a 24-hour clock", () => {
     );
   });
 
-  it("takes a time a few hours ahead as today", () => {
-    expect(resolveTime({ now: "14 15:20", hour: 18, minute: 0 })).toBe(
-      parseJanuaryTime("14 18:00"),
+  it("takes a time a few hours ahead as yesterday", () => {
+    expect(resolveTime({ now: "14 07:00", hour: 18, minute: 30 })).toBe(
+      parseJanuaryTime("13 18:30"),
+    );
+  });
+
+  it("takes a time a few minutes ahead as today", () => {
+    expect(resolveTime({ now: "14 15:27", hour: 15, minute: 30 })).toBe(
+      parseJanuaryTime("14 15:30"),
+    );
+  });
+
+  it("keeps a scheduled record in the future", () => {
+    expect(resolveTime({ now: "14 15:20", initial: "14 18:00", hour: 19, minute: 0 })).toBe(
+      parseJanuaryTime("14 19:00"),
     );
   });
 
@@ -51,6 +63,6 @@ describe("on a 12-hour clock", () => {
   it("keeps PM when the user has chosen it", () => {
     expect(
       resolveTime({ now: "14 15:20", hour: 6, minute: 0, hour24: false, isAfternoon: true }),
-    ).toBe(parseJanuaryTime("14 18:00"));
+    ).toBe(parseJanuaryTime("13 18:00"));
   });
 });

@@ -1,4 +1,4 @@
-import { DAY_MS, getDayStart, setTimeOfDay } from "@meantime/domain";
+import { DAY_MS, getDayStart, MINUTE_MS, setTimeOfDay } from "@meantime/domain";
 
 export type TypedTime = {
   /** 0–23, or 1–12 when `hour24` is false. */
@@ -11,6 +11,8 @@ export type TypedTime = {
 };
 
 const RECENT_DURATION_MS = DAY_MS / 2;
+/** A time that is rounded up, or read from a fast clock, still means today. */
+const FUTURE_TOLERANCE_MS = 30 * MINUTE_MS;
 
 function listHoursOfDay({ hour, hour24, isAfternoon }: TypedTime): number[] {
   if (hour24) return [hour];
@@ -19,8 +21,9 @@ function listHoursOfDay({ hour, hour24, isAfternoon }: TypedTime): number[] {
 }
 
 /**
- * The instant that `typed` most likely means for a record now at `initialTime`: the nearest one.
- * "23:50" typed at 00:20 is last night, and a guessed AM or PM avoids the future.
+ * The instant that `typed` most likely means for a record now at `initialTime`: the nearest one,
+ * preferably in the past. "18:30" typed at 07:00 is last evening; as a scheduled record it would
+ * postpone the reminder.
  */
 export function resolveTypedTime(typed: TypedTime, initialTime: number, now: number): number {
   const isRecent = initialTime <= now && now - initialTime < RECENT_DURATION_MS;
@@ -30,8 +33,8 @@ export function resolveTypedTime(typed: TypedTime, initialTime: number, now: num
   const candidates = days.flatMap((candidateDay) =>
     hours.map((hour) => setTimeOfDay(candidateDay, hour, typed.minute)),
   );
-  const pastCandidates = candidates.filter((time) => time <= now);
-  const prefersPast = hours.length > 1 && initialTime <= now && pastCandidates.length > 0;
+  const pastCandidates = candidates.filter((time) => time <= now + FUTURE_TOLERANCE_MS);
+  const prefersPast = initialTime <= now && pastCandidates.length > 0;
 
   const initial = new Date(initialTime);
   const target = setTimeOfDay(day, initial.getHours(), initial.getMinutes());
