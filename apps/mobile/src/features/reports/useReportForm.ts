@@ -18,11 +18,14 @@ import {
 } from "../../usecases/reports/reportRequest";
 import { showExportError } from "./showExportError";
 
+/** `offset` counts periods from that of `preset`. */
+type PresetSelection = { preset: PeriodPreset; offset: number };
+
 export type ReportForm = {
   /** Null once a day has been chosen by hand. */
-  preset: PeriodPreset | null;
+  presetSelection: PresetSelection | null;
   period: ReportPeriod;
-  setPeriod(period: PeriodPreset | ReportPeriod): void;
+  setPeriod(period: PresetSelection | ReportPeriod): void;
   topicIds: string[];
   setTopicIds(topicIds: string[]): void;
   /** By topic id. Undefined while loading, and for an invalid period. */
@@ -40,13 +43,17 @@ export function useReportForm(topics: Topic[]): ReportForm {
   const { progress, exportFile } = useFileExport(showExportError);
   const allTopicIds = topics.map(({ id }) => id);
   const [chosenTopicIds, setTopicIds] = useState<string[] | null>(null);
-  const [selection, setPeriod] = useState<PeriodPreset | ReportPeriod>("last30Days");
+  const [selection, setPeriod] = useState<PresetSelection | ReportPeriod>({
+    preset: "last30Days",
+    offset: 0,
+  });
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   // A report is for someone else to read, so only a user's sole topic is included unasked.
   const topicIds = allTopicIds.filter((id) => chosenTopicIds?.includes(id) ?? topics.length === 1);
-  const preset = typeof selection === "string" ? selection : null;
-  const period = typeof selection === "string" ? getPresetPeriod(selection, now) : selection;
+  const presetSelection = "preset" in selection ? selection : null;
+  const period =
+    "preset" in selection ? getPresetPeriod(selection.preset, now, selection.offset) : selection;
   const isPeriodValid = findPeriodError(period) === null;
   const countsRequest = { ...period, topicIds: allTopicIds };
   const countsQuery = useDatabaseQuery(
@@ -65,7 +72,7 @@ export function useReportForm(topics: Topic[]): ReportForm {
   }
 
   return {
-    preset,
+    presetSelection,
     period,
     setPeriod,
     topicIds,

@@ -1,4 +1,10 @@
-import { countDaysBetween, getDayStart, getPeriodRange, type TimeRange } from "@meantime/domain";
+import {
+  countDaysBetween,
+  getDayStart,
+  getPeriodRange,
+  type PeriodUnit,
+  type TimeRange,
+} from "@meantime/domain";
 
 import type { SqlExecutor } from "../../db/database";
 import { aggregateBuckets } from "../../repositories/bucketRepository";
@@ -17,6 +23,16 @@ export const PERIOD_PRESETS = [
 ] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
+/** A number of days up to today, or a calendar period. */
+const PRESET_SPANS: Record<PeriodPreset, number | { unit: PeriodUnit; offset: number }> = {
+  last7Days: 7,
+  last30Days: 30,
+  thisMonth: { unit: "month", offset: 0 },
+  thisYear: { unit: "year", offset: 0 },
+  last12Months: 365,
+  lastYear: { unit: "year", offset: -1 },
+};
+
 /** Any time in each of the two days. Both days are included. */
 export type ReportPeriod = { firstDay: number; lastDay: number };
 export type ReportRequest = ReportPeriod & { topicIds: string[] };
@@ -24,18 +40,15 @@ export type ReportRequest = ReportPeriod & { topicIds: string[] };
 export type PeriodErrorCode = "startAfterEnd" | "rangeTooLong";
 export type ReportErrorCode = PeriodErrorCode | "noTopic" | "tooManyLogs";
 
-export function getPresetPeriod(preset: PeriodPreset, now: number): ReportPeriod {
-  const yearStart = getPeriodRange("year", now, "mon").start;
-  const firstDays: Record<PeriodPreset, number> = {
-    last7Days: getDayStart(now, -6),
-    last30Days: getDayStart(now, -29),
-    thisMonth: getPeriodRange("month", now, "mon").start,
-    thisYear: yearStart,
-    last12Months: getDayStart(now, -364),
-    lastYear: getPeriodRange("year", now, "mon", -1).start,
-  };
-  const lastDay = preset === "lastYear" ? getDayStart(yearStart, -1) : getDayStart(now);
-  return { firstDay: firstDays[preset], lastDay };
+/** The period of `preset`, or the one `offset` periods after it. It ends today at the latest. */
+export function getPresetPeriod(preset: PeriodPreset, now: number, offset = 0): ReportPeriod {
+  const span = PRESET_SPANS[preset];
+  if (typeof span === "number") {
+    const lastDay = getDayStart(now, offset * span);
+    return { firstDay: getDayStart(lastDay, 1 - span), lastDay };
+  }
+  const { start, end } = getPeriodRange(span.unit, now, "mon", span.offset + offset);
+  return { firstDay: start, lastDay: getDayStart(Math.min(end - 1, now)) };
 }
 
 export function getReportRange({ firstDay, lastDay }: ReportPeriod): TimeRange {

@@ -29,6 +29,17 @@ it.each([
   expect([firstDay, lastDay].map(formatFileDate)).toEqual([expectedFirstDay, "2027-04-05"]);
 });
 
+it.each([
+  ["last7Days", -1, "2027-03-23", "2027-03-29"],
+  ["thisMonth", -2, "2027-02-01", "2027-02-28"],
+  ["lastYear", -2, "2024-01-01", "2024-12-31"],
+  ["lastYear", 1, "2027-01-01", "2027-04-05"],
+])("the preset %s at offset %i runs from %s to %s", (preset, offset, ...expectedDays) => {
+  const { firstDay, lastDay } = getPresetPeriod(preset, parseLocalTime("2027-04-05 00:10"), offset);
+
+  expect([firstDay, lastDay].map(formatFileDate)).toEqual(expectedDays);
+});
+
 it("the preset lastYear covers the whole previous year", () => {
   const { firstDay, lastDay } = getPresetPeriod("lastYear", parseLocalTime("2029-01-01 00:10"));
 
