@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import { type ReactElement, type RefObject, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -38,16 +38,31 @@ function ListRow({ item }: { item: ListItem }): ReactElement {
   );
 }
 
+/** Brings a topic that has just been created into view. */
+function useScrollToNewTopic(items: ListItem[]): RefObject<FlashListRef<ListItem> | null> {
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const previousItemsRef = useRef(items);
+  useEffect(() => {
+    const previousKeys = new Set(previousItemsRef.current.map(({ key }) => key));
+    previousItemsRef.current = items;
+    const index = items.findIndex(({ type, key }) => type === "topic" && !previousKeys.has(key));
+    if (index !== -1) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [items]);
+  return listRef;
+}
+
 export function TopicList({ sections }: { sections: TopicSection[] }): ReactElement {
   const { t } = useTranslation("topics");
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const items = sections.flatMap(toListItems);
+  const listRef = useScrollToNewTopic(items);
   const canReorder = sections.some((section) => section.summaries.length > 1);
 
   return (
     <>
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}

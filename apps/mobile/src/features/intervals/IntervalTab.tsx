@@ -1,7 +1,8 @@
-import { listIntervals, RECENT_INTERVAL_COUNT, type Topic } from "@meantime/domain";
-import { FlashList } from "@shopify/flash-list";
+import { type Interval, listIntervals, RECENT_INTERVAL_COUNT, type Topic } from "@meantime/domain";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import Timer from "lucide-react-native/icons/timer";
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryView } from "../../components/QueryView";
@@ -17,6 +18,8 @@ export function IntervalTab({ topic }: { topic: Topic }): ReactElement {
   const { t } = useTranslation("statistics");
   const { solid } = useTopicPalette(topic.color);
   const query = useTimelinePages({ topicIds: [topic.id] });
+  const listRef = useRef<FlashListRef<Interval>>(null);
+  useScrollToTop(listRef);
   const intervals = listIntervals(query.data?.pages.flatMap((page) => page.records) ?? []);
   const recentIntervals = intervals.slice(0, RECENT_INTERVAL_COUNT);
   // Bars are measured against recent intervals only, so they keep their length as pages load.
@@ -34,6 +37,7 @@ export function IntervalTab({ topic }: { topic: Topic }): ReactElement {
           />
         ) : (
           <FlashList
+            ref={listRef}
             data={intervals}
             keyExtractor={(interval) => interval.recordId}
             renderItem={({ item, index }) => (

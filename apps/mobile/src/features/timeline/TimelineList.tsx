@@ -1,6 +1,7 @@
 import type { Topic } from "@meantime/domain";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { DayTotalsHeading } from "./DayHeading";
@@ -41,6 +42,8 @@ export function TimelineList({
   const [initialIndex] = useState(() =>
     opensAtHighlight ? findInitialIndex(items, highlightedRecordId) : undefined,
   );
+  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  useScrollToTop(listRef);
   const onlyTopic = topics.length === 1 ? (topics[0] ?? null) : null;
 
   function renderItem({ item }: { item: TimelineItem }): ReactElement | null {
@@ -62,6 +65,7 @@ export function TimelineList({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
