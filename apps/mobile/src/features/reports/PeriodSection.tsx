@@ -29,7 +29,9 @@ export function PeriodSection({ form }: { form: ReportForm }): ReactElement {
   return (
     <>
       <View className="min-h-11 flex-row items-center justify-between">
-        <SectionHeader title={t("form.period")} />
+        <View className="-mt-2">
+          <SectionHeader title={t("form.period")} />
+        </View>
         {presetSelection && (
           <PagingButtons
             previousLabel={t("statistics:period.previous")}
