@@ -37,10 +37,16 @@ it.each(["meantime://topics/deleted", "meantime://topics/deleted/log"])(
   },
 );
 
-it("applies a changed setting at once", async () => {
-  await renderApp({ url: "meantime://settings", now: "2027-01-14 15:20" });
+describe("a changed setting", () => {
+  it.each([
+    ["12-hour", "3:20 PM"],
+    ["Y-M-D", "2027-01-14"],
+    ["Sunday", "10 Jan – 16 Jan"],
+  ])("shows %s at once as the example %s", async (option, expectedExample) => {
+    await renderApp({ url: "meantime://settings", now: "2027-01-14 15:20" });
 
-  await pressControl("12-hour", "radio");
+    await pressControl(option, "radio");
 
-  expect(screen.getByText("3:20 PM")).toBeOnTheScreen();
+    expect(screen.getByText(expectedExample)).toBeOnTheScreen();
+  });
 });

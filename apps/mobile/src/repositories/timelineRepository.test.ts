@@ -36,6 +36,12 @@ it.each([
   expect(await listIds({ cursor: { direction, key: RECORDS[2] }, limit: 1 })).toEqual(ids);
 });
 
+it("pages towards newer records by createdAt before id", async () => {
+  const cursor = { direction: "newer", key: RECORDS[0] };
+
+  expect(await listIds({ cursor, limit: 1 })).toEqual(["z-b"]);
+});
+
 it("includes the start of a range and excludes its end", async () => {
   expect(await listIds({ range: { start: 2000, end: 3000 } })).toEqual(["d", "c", "z-b"]);
 });

@@ -2,6 +2,8 @@ import { buildRecord, buildTopic } from "@meantime/dev/builders";
 import { enterText, pressControl, renderApp } from "@meantime/dev/testing/renderApp";
 import { screen } from "@testing-library/react-native";
 
+import { findTopic } from "../../repositories/topicRepository";
+
 function openCategories() {
   return renderApp({
     categories: [
@@ -20,29 +22,69 @@ function openCategories() {
   });
 }
 
-it("shows a category's combined timeline and one chart per topic", async () => {
+async function createCategory(name) {
+  await pressControl("New category");
+  await enterText("Category name", name);
+  await pressControl("Save");
+}
+
+it("lists the records of a category's topics in one timeline", async () => {
   await openCategories();
 
   await pressControl("Health");
 
   expect(screen.getByRole("button", { name: "Water · 09:00 · 250 ml" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Sleep · 07:00 · 8 hours" })).toBeOnTheScreen();
+});
+
+it("shows one chart per topic of a category", async () => {
+  await openCategories();
+
+  await pressControl("Health");
+
   expect(screen.getByRole("img", { name: /Water.*highest 250 ml/ })).toBeOnTheScreen();
   expect(screen.getByRole("img", { name: /Sleep.*highest 8 hours/ })).toBeOnTheScreen();
 });
 
-it("opens a new category, to which topics can be moved", async () => {
+it("opens a category after creating it", async () => {
   await openCategories();
-  await pressControl("New category");
-  await enterText("Category name", "Rest");
-  await pressControl("Save");
 
+  await createCategory("Rest");
+
+  expect(screen.getByRole("heading", { name: "Rest" })).toBeOnTheScreen();
+});
+
+it("moves a topic that is switched on into the category", async () => {
+  await openCategories();
+  await createCategory("Rest");
   await pressControl("Choose topics");
+
   await pressControl("Sleep", "switch");
   await pressControl("Done");
 
-  expect(screen.getByRole("heading", { name: "Rest" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "07:00 · 8 hours" })).toBeOnTheScreen();
+});
+
+it("returns a topic that is switched off again to its previous category", async () => {
+  const { database } = await openCategories();
+  await pressControl("Money");
+  await pressControl("Choose topics");
+  await pressControl("Sleep", "switch");
+
+  await pressControl("Sleep", "switch");
+
+  expect(await findTopic(database, "sleep")).toMatchObject({ categoryId: "health" });
+});
+
+it("shows the new name after renaming a category", async () => {
+  await openCategories();
+  await pressControl("Health");
+  await pressControl("Rename category");
+
+  await enterText("Category name", "Body");
+  await pressControl("Save");
+
+  expect(screen.getByRole("heading", { name: "Body" })).toBeOnTheScreen();
 });
 
 it("refuses to rename a category to the name of another", async () => {

@@ -2,6 +2,7 @@ import { buildRecord, buildTopic, parseLocalTime } from "@meantime/dev/builders"
 import { DISK_FULL_FAULT } from "@meantime/dev/faultyConnection";
 import { pressControl, renderApp, returnToForeground } from "@meantime/dev/testing/renderApp";
 import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { countTopicRecords } from "../../repositories/recordRepository";
 
@@ -32,6 +33,20 @@ describe("a topic card", () => {
     });
   });
 
+  it("shows a cumulative topic's difference instead of today's total", async () => {
+    await renderApp({
+      topics: [buildTopic({ cumulative: true, unit: "km" })],
+      records: [
+        buildRecord("2027-01-13 08:00", { value: 100 }),
+        buildRecord("2027-01-14 14:20", { value: 125 }),
+      ],
+    });
+
+    expect(screen.getByRole("button", { name: "Water" })).toHaveAccessibilityValue({
+      text: "1 hour ago · 125 km · +25",
+    });
+  });
+
   it("updates the time since each minute", async () => {
     const { clock } = await renderWaterTopic();
 
@@ -52,12 +67,19 @@ describe("a topic card", () => {
 });
 
 describe("the one-tap button", () => {
-  it("confirms the log with a toast and a haptic", async () => {
-    const { device } = await renderWaterTopic();
+  it("confirms the log with a toast", async () => {
+    await renderWaterTopic();
 
     await pressControl(ONE_TAP_LABEL);
 
     expect(screen.getByText("Water · 250 ml saved")).toBeOnTheScreen();
+  });
+
+  it("confirms the log with a haptic", async () => {
+    const { device } = await renderWaterTopic();
+
+    await pressControl(ONE_TAP_LABEL);
+
     expect(device.hapticCount).toBe(1);
   });
 
@@ -90,13 +112,48 @@ describe("the one-tap button", () => {
     expect(screen.getByText("0m ago")).toBeOnTheScreen();
   });
 
-  it("says so when the disk is full", async () => {
+  it("reports full storage when the write fails for that reason", async () => {
     const { sqlFaults } = await renderWaterTopic();
     sqlFaults.fault = DISK_FULL_FAULT;
 
     await pressControl(ONE_TAP_LABEL);
 
     expect(screen.getByText(/Your phone is out of storage/)).toBeOnTheScreen();
+  });
+});
+
+describe("the toast", () => {
+  async function showToastFor(durationMs) {
+    await renderWaterTopic();
+    await pressControl(ONE_TAP_LABEL);
+    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  }
+
+  afterEach(() => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
+  });
+
+  it("is dismissed after 6 seconds", async () => {
+    await showToastFor(6000);
+
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+  });
+
+  it("still offers Undo after 19 seconds with a screen reader", async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+
+    await showToastFor(19_000);
+
+    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+  });
+
+  it("restarts its timeout when another toast replaces it", async () => {
+    await showToastFor(5000);
+
+    await pressControl("Undo");
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(screen.getByText("Undone")).toBeOnTheScreen();
   });
 });
 

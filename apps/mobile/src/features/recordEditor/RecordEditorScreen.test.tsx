@@ -1,6 +1,7 @@
 import { buildRecord, buildTopic, parseLocalTime } from "@meantime/dev/builders";
 import { enterText, pressControl, renderApp, waitForIdle } from "@meantime/dev/testing/renderApp";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 
 import { listTimelineRecords } from "../../repositories/timelineRepository";
 
@@ -12,9 +13,9 @@ function openAddRecord(topicOverrides, now = "2027-01-14 15:20") {
   });
 }
 
-function openEditRecord(record) {
+function openEditRecord(record, topicOverrides = {}) {
   return renderApp({
-    topics: [buildTopic()],
+    topics: [buildTopic(topicOverrides)],
     records: [record],
     url: `meantime://topics/water/log?recordId=${record.id}`,
   });
@@ -26,6 +27,13 @@ function pressKeys(keys) {
 
 function listRecords({ database }) {
   return listTimelineRecords(database, { topicIds: ["water"], cursor: null, limit: 10 });
+}
+
+/** The labels of the inputs that take the focus within the next second. */
+async function listFocusedLabels() {
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  return focus.mock.contexts.map((input) => input.props["aria-label"]);
 }
 
 describe("adding a record", () => {
@@ -52,6 +60,41 @@ describe("adding a record", () => {
     expect(screen.queryByLabelText("Value")).not.toBeOnTheScreen();
     expect(screen.getByText("Add a note to save this log")).toBeOnTheScreen();
     expect(await listRecords(services)).toEqual([]);
+  });
+
+  it("requires the note of a number and note topic", async () => {
+    await openAddRecord({ recordType: "numberNote", defaultValue: 1 });
+
+    await pressControl("Save");
+
+    expect(screen.getByText("Add a note to save this log")).toBeOnTheScreen();
+  });
+
+  it("saves without a note when the note is optional", async () => {
+    const services = await openAddRecord({
+      recordType: "numberNote",
+      noteOptional: true,
+      defaultValue: 1,
+    });
+
+    await pressControl("Save");
+
+    expect(await listRecords(services)).toMatchObject([{ value: 1, note: null }]);
+  });
+
+  it("does not save the hidden default value of a note-only topic", async () => {
+    const services = await openAddRecord({ recordType: "note", defaultValue: 250 });
+    await enterText("Note", "Watered");
+
+    await pressControl("Save");
+
+    expect(await listRecords(services)).toMatchObject([{ value: null, note: "Watered" }]);
+  });
+
+  it("focuses the note of a note-only topic", async () => {
+    await openAddRecord({ recordType: "note" });
+
+    expect(await listFocusedLabels()).toEqual(["Note"]);
   });
 
   it("replaces the pre-filled value with the first key", async () => {
@@ -91,14 +134,45 @@ describe("adding a record", () => {
     expect(screen.getByText(/That could not be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Value")).toHaveDisplayValue("42");
   });
+});
 
-  it("asks before discarding what was typed", async () => {
+describe("closing with unsaved changes", () => {
+  async function closeWithTypedValue() {
     await openAddRecord();
-
     await enterText("Value", "42");
     await pressControl("Close");
+  }
+
+  it("asks before discarding what was typed", async () => {
+    await closeWithTypedValue();
 
     expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  it("asks before discarding a changed time", async () => {
+    await openAddRecord();
+    await pressControl("1 hour earlier");
+
+    await pressControl("Close");
+
+    expect(screen.getByRole("heading", { name: "Discard your changes?" })).toBeOnTheScreen();
+  });
+
+  it("keeps the typed value after Keep editing", async () => {
+    await closeWithTypedValue();
+
+    await pressControl("Keep editing");
+
+    expect(screen.getByLabelText("Value")).toHaveDisplayValue("42");
+  });
+
+  it("closes the editor after Discard", async () => {
+    await closeWithTypedValue();
+
+    await pressControl("Discard");
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen.queryByLabelText("Value")).toBeNull();
   });
 });
 
@@ -138,8 +212,12 @@ describe("choosing the time", () => {
 
   it("says in the toast that a future record is scheduled", async () => {
     await openAddRecord({ defaultValue: 1 });
+    await pressControl(/change date and time/);
+    pressKeys("18");
+    await pressControl("Date", "tab");
+    await pressControl(/Thursday, 14 January/);
+    await pressControl("Done");
 
-    await typeTime("18");
     await pressControl("Save");
 
     expect(screen.getByText("This log is scheduled: Today, 18:00")).toBeOnTheScreen();
@@ -161,12 +239,59 @@ describe("editing a record", () => {
     expect(await listRecords(services)).toMatchObject([{ loggedAt, value, note }]);
   });
 
-  it("deletes it and offers Undo", async () => {
+  it("keeps a value that a note-only topic hides", async () => {
+    const services = await openEditRecord(record, { recordType: "note" });
+    await enterText("Note", "Edited");
+
+    await pressControl("Save");
+
+    expect(await listRecords(services)).toMatchObject([{ value: 12.345, note: "Edited" }]);
+  });
+
+  it("keeps the seconds when the time picker is confirmed unchanged", async () => {
+    const services = await openEditRecord(record);
+    await pressControl(/change date and time/);
+    await pressControl("Done");
+
+    await pressControl("Save");
+
+    expect(await listRecords(services)).toMatchObject([
+      { loggedAt: parseLocalTime("2027-01-14 08:00:12.345") },
+    ]);
+  });
+
+  it("does not focus the note of a note-only topic", async () => {
+    await openEditRecord(record, { recordType: "note" });
+
+    expect(await listFocusedLabels()).toEqual([]);
+  });
+
+  it("removes the record on Delete", async () => {
     const services = await openEditRecord(record);
 
     await pressControl("Delete");
 
     expect(await listRecords(services)).toEqual([]);
-    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+  });
+
+  it("restores a deleted record on Undo", async () => {
+    const services = await openEditRecord(record);
+    await pressControl("Delete");
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    await pressControl("Undo");
+
+    expect(await listRecords(services)).toMatchObject([{ value: 12.345 }]);
+  });
+
+  it("restores the previous value on Undo of an edit", async () => {
+    const services = await openEditRecord(record);
+    await enterText("Value", "7");
+    await pressControl("Save");
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    await pressControl("Undo");
+
+    expect(await listRecords(services)).toMatchObject([{ value: 12.345 }]);
   });
 });

@@ -61,11 +61,19 @@ it("refuses an interval of zero", async () => {
   expect(screen.getByText("Choose between 1 minute and 30 days")).toBeOnTheScreen();
 });
 
-it("refuses a text of 121 characters until the reminder is switched off", async () => {
+it("refuses a text of 121 characters", async () => {
+  await openEditor({ topic: { reminderEnabled: true } });
+  await enterText("Message", "a".repeat(121));
+
+  await pressControl("Save");
+
+  expect(screen.getByText("Use at most 120 characters")).toBeOnTheScreen();
+});
+
+it("saves the previous text when the reminder is switched off after a refused text", async () => {
   const { database } = await openEditor({ topic: { reminderEnabled: true, reminderText: "Old" } });
   await enterText("Message", "a".repeat(121));
   await pressControl("Save");
-  expect(screen.getByText("Use at most 120 characters")).toBeOnTheScreen();
 
   await pressControl("Remind me", "switch");
   await pressControl("Save");
@@ -76,12 +84,17 @@ it("refuses a text of 121 characters until the reminder is switched off", async 
   });
 });
 
-it("disables the toggle and links to the system settings while permission is denied", async () => {
+it("disables the toggle while permission is denied", async () => {
+  await openEditor({ permissionStatus: "denied" });
+
+  expect(getToggle()).toBeDisabled();
+});
+
+it("links to the system settings while permission is denied", async () => {
   const { reminderScheduler } = await openEditor({ permissionStatus: "denied" });
 
   await pressControl("Open settings");
 
-  expect(getToggle()).toBeDisabled();
   expect(reminderScheduler.calls).toEqual(["openNotificationSettings"]);
 });
 

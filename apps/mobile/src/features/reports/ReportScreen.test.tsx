@@ -21,13 +21,36 @@ it("shares the spreadsheet from Backup & Export", async () => {
 
 it("shares a report of the chosen topic and preset", async () => {
   const services = await renderApp({ ...DATASET, url: "meantime://report" });
-
   await pressControl("Water", "checkbox");
   await pressControl("Last 7 days", "radio");
+
   await pressControl("Create PDF");
 
-  expect(screen.getByText("7 days · 1 topic · 1 log")).toBeOnTheScreen();
   expect(listSharedFileNames(services)).toEqual(["meantime-report-2027-01-08-to-2027-01-14.pdf"]);
+});
+
+it("counts the days, topics and records of the chosen topic and preset", async () => {
+  await renderApp({ ...DATASET, url: "meantime://report" });
+  await pressControl("Water", "checkbox");
+
+  await pressControl("Last 7 days", "radio");
+
+  expect(screen.getByText("7 days · 1 topic · 1 log")).toBeOnTheScreen();
+});
+
+it("opens on the last 30 days", async () => {
+  await renderApp({ ...DATASET, url: "meantime://report" });
+
+  expect(screen.getByRole("radio", { name: "Last 30 days" })).toBeChecked();
+});
+
+it("deselects the preset once a day is picked", async () => {
+  await renderApp({ ...DATASET, url: "meantime://report" });
+  await pressControl("Last day");
+
+  await pressControl("Tuesday, 12 January");
+
+  expect(screen.queryByRole("radio", { checked: true })).toBeNull();
 });
 
 it("blocks a report without a topic and gives the reason", async () => {
@@ -52,25 +75,47 @@ it("blocks a first day after the last day and gives the reason", async () => {
   expect(listSharedFileNames(services)).toEqual([]);
 });
 
-it("shows progress and ignores a second press while printing", async () => {
-  const services = await renderApp({ topics: [buildTopic()], url: "meantime://report" });
-  const printPdf = jest.spyOn(services.pdfPrinter, "printPdf");
-  printPdf.mockReturnValue(new Promise(() => undefined));
+describe("while printing", () => {
+  async function startPrinting() {
+    const services = await renderApp({ topics: [buildTopic()], url: "meantime://report" });
+    const printPdf = jest.spyOn(services.pdfPrinter, "printPdf");
+    printPdf.mockReturnValue(new Promise(() => undefined));
+    await pressControl("Create PDF");
+    return printPdf;
+  }
 
-  await pressControl("Create PDF");
-  await pressControl("Preparing your file…");
+  it("shows progress", async () => {
+    await startPrinting();
 
-  expect(screen.getByRole("progressbar", { name: "Preparing your file…" })).toBeOnTheScreen();
-  expect(printPdf).toHaveBeenCalledTimes(1);
+    expect(screen.getByRole("progressbar", { name: "Preparing your file…" })).toBeOnTheScreen();
+  });
+
+  it("ignores a second press", async () => {
+    const printPdf = await startPrinting();
+
+    await pressControl("Preparing your file…");
+
+    expect(printPdf).toHaveBeenCalledTimes(1);
+  });
 });
 
-it("reports full storage and offers the button again", async () => {
-  const services = await renderApp({ topics: [buildTopic()], url: "meantime://report" });
-  jest.spyOn(services.files, "shareFile").mockRejectedValue(new Error("ENOSPC"));
+describe("when storage is full", () => {
+  async function createPdfWithFullStorage() {
+    const services = await renderApp({ topics: [buildTopic()], url: "meantime://report" });
+    jest.spyOn(services.files, "shareFile").mockRejectedValue(new Error("ENOSPC"));
+    await pressControl("Create PDF");
+  }
 
-  await pressControl("Create PDF");
+  it("reports the failure with its cause", async () => {
+    await createPdfWithFullStorage();
 
-  expect(screen.getByText("The file could not be created")).toBeOnTheScreen();
-  expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Create PDF", busy: false })).toBeOnTheScreen();
+    expect(screen.getByText("The file could not be created")).toBeOnTheScreen();
+    expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+  });
+
+  it("offers Create PDF again", async () => {
+    await createPdfWithFullStorage();
+
+    expect(screen.getByRole("button", { name: "Create PDF", busy: false })).toBeOnTheScreen();
+  });
 });

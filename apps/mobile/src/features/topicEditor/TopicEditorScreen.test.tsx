@@ -1,10 +1,21 @@
 import { buildRecord, buildTopic } from "@meantime/dev/builders";
 import { enterText, pressControl, renderApp } from "@meantime/dev/testing/renderApp";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { TextInput } from "react-native";
+
+import { findTopic } from "../../repositories/topicRepository";
 
 async function openEditor(topic, records) {
-  await renderApp({ topics: [topic], records, url: "meantime://topics/water" });
+  const services = await renderApp({ topics: [topic], records, url: "meantime://topics/water" });
   await pressControl("Edit topic");
+  return services;
+}
+
+/** The labels of the inputs that take the focus within the next second. */
+async function listFocusedLabels() {
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  return focus.mock.contexts.map((input) => input.props["aria-label"]);
 }
 
 it("acceptance check 2: the water template puts a topic with its unit on Home", async () => {
@@ -27,7 +38,24 @@ it("blocks saving without a name", async () => {
   expect(screen.getByText("This can’t be empty")).toBeOnTheScreen();
 });
 
-it("creates a category in place", async () => {
+it("focuses the empty name of a new topic", async () => {
+  await renderApp();
+
+  await pressControl("Create topic");
+
+  expect(await listFocusedLabels()).toEqual(["Name"]);
+});
+
+it("asks before discarding an edited name", async () => {
+  await openEditor(buildTopic());
+  await enterText("Name", "Tea");
+
+  await pressControl("Back");
+
+  expect(screen.getByRole("heading", { name: "Discard your changes?" })).toBeOnTheScreen();
+});
+
+it("assigns the topic to a category created in the editor", async () => {
   await openEditor(buildTopic());
 
   await pressControl("Category");
@@ -36,6 +64,17 @@ it("creates a category in place", async () => {
   await pressControl("Save");
 
   expect(screen.getByRole("heading", { name: "Health" })).toBeOnTheScreen();
+});
+
+it("keeps pluralising a template's unit when only the name is edited", async () => {
+  await openEditor(buildTopic({ unit: "cups", templateKey: "coffee" }), [
+    buildRecord("2027-01-13 08:00"),
+  ]);
+
+  await enterText("Name", "Espresso");
+  await pressControl("Save");
+
+  expect(screen.getByText("1 cup")).toBeOnTheScreen();
 });
 
 it("stops pluralising a template's unit once it is edited", async () => {
@@ -52,7 +91,7 @@ it("stops pluralising a template's unit once it is edited", async () => {
 describe("deleting a topic", () => {
   const records = [buildRecord("2027-01-13 08:00"), buildRecord("2027-01-14 08:00")];
 
-  it("says how many records go with it", async () => {
+  it("says how many records will be deleted", async () => {
     await openEditor(buildTopic(), records);
 
     await pressControl("Delete topic");
@@ -60,13 +99,30 @@ describe("deleting a topic", () => {
     expect(screen.getByText(/Its 2 logs will be deleted too/)).toBeOnTheScreen();
   });
 
+  it("keeps the topic when the confirmation is cancelled", async () => {
+    const { database } = await openEditor(buildTopic(), records);
+    await pressControl("Delete topic");
+
+    await pressControl("Cancel");
+
+    expect(await findTopic(database, "water")).toMatchObject({ name: "Water" });
+  });
+
   it("returns to Home once confirmed", async () => {
     await openEditor(buildTopic(), records);
-
     await pressControl("Delete topic");
+
     await pressControl("Delete");
 
     expect(screen.getByText("No topics yet")).toBeOnTheScreen();
+  });
+
+  it("names the deleted topic in a toast", async () => {
+    await openEditor(buildTopic(), records);
+    await pressControl("Delete topic");
+
+    await pressControl("Delete");
+
     expect(screen.getByText("“Water” deleted")).toBeOnTheScreen();
   });
 });
