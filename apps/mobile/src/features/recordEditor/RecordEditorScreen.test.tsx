@@ -106,6 +106,19 @@ describe("adding a record", () => {
     expect(screen.getByLabelText("Value")).toHaveDisplayValue("3.5");
   });
 
+  it("suggests only the last reading of a cumulative topic", async () => {
+    await renderApp({
+      topics: [buildTopic({ cumulative: true, unit: "km" })],
+      records: [
+        buildRecord("2027-01-10 08:00", { value: 100 }),
+        buildRecord("2027-01-12 08:00", { value: 512 }),
+      ],
+      url: "meantime://topics/water/log",
+    });
+
+    expect(screen.getByRole("button", { name: /^Use / })).toHaveAccessibleName("Use 512 km");
+  });
+
   it("asks for a number when the value is not one", async () => {
     await openAddRecord();
 
@@ -166,6 +179,17 @@ describe("closing with unsaved changes", () => {
     expect(screen.getByLabelText("Value")).toHaveDisplayValue("42");
   });
 
+  it("does not offer to discard a save that is running", async () => {
+    const { database } = await openAddRecord();
+    await enterText("Value", "42");
+    void database.runTransaction(() => new Promise(() => undefined));
+    await pressControl("Save");
+
+    await pressControl("Close");
+
+    expect(screen.queryByText("Discard your changes?")).toBeNull();
+  });
+
   it("closes the editor after Discard", async () => {
     await closeWithTypedValue();
 
@@ -191,6 +215,17 @@ describe("choosing the time", () => {
 
     expect(await listRecords(services)).toMatchObject([
       { loggedAt: parseLocalTime("2027-01-14 14:05") },
+    ]);
+  });
+
+  it("back-dates to a whole minute", async () => {
+    const services = await openAddRecord({ defaultValue: 1 }, "2027-01-14 15:20:45");
+
+    await pressControl("5 minutes earlier");
+    await pressControl("Save");
+
+    expect(await listRecords(services)).toMatchObject([
+      { loggedAt: parseLocalTime("2027-01-14 15:15") },
     ]);
   });
 

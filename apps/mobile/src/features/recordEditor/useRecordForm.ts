@@ -11,7 +11,7 @@ import {
 } from "@meantime/domain";
 import { useNavigation } from "@react-navigation/native";
 import { type RefObject, useState } from "react";
-import { type UseFormReturn, useForm } from "react-hook-form";
+import { type UseFormReturn, useForm, useFormState } from "react-hook-form";
 
 import { useServices } from "../../state/servicesContext";
 import { useFormatter } from "../../state/settingsStore";
@@ -68,6 +68,8 @@ export function useRecordForm(
     },
   });
 
+  const { isDirty } = useFormState({ control: form.control });
+
   function closeSheet(): void {
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -96,7 +98,7 @@ export function useRecordForm(
     form,
     loggedAt,
     setLoggedAt,
-    hasChanges: form.formState.isDirty || loggedAt !== initialTime,
+    hasChanges: isDirty || loggedAt !== initialTime,
     statusRef,
     errorMessage,
     submitSave: () => submitSave(),

@@ -1,6 +1,6 @@
 import type { TopicDraft } from "@meantime/domain";
 import type { ReactElement } from "react";
-import { FormProvider } from "react-hook-form";
+import { FormProvider, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -22,6 +22,8 @@ export function TopicForm({ topicId, initialDraft }: TopicFormProps): ReactEleme
     topicId,
     initialDraft,
   );
+  const { isDirty } = useFormState({ control: form.control });
+
   return (
     <FormProvider {...form}>
       <Screen
@@ -51,7 +53,7 @@ export function TopicForm({ topicId, initialDraft }: TopicFormProps): ReactEleme
           </View>
         </ScreenScrollView>
       </Screen>
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty} statusRef={statusRef} />
+      <UnsavedChangesGuard hasChanges={isDirty} statusRef={statusRef} />
     </FormProvider>
   );
 }
