@@ -29,7 +29,8 @@ defineScene("first topic", async ({ page, t, openPreview, findControl, captureSc
   await captureScreen("timeline-empty");
 });
 
-defineScene("logging", async ({ page, t, openPreview, findControl, captureScreen }) => {
+defineScene("logging", async (scene) => {
+  const { page, t, openPreview, findControl, waitForTransition, captureScreen } = scene;
   await openPreview();
   await findControl("Water").waitFor();
   await captureScreen("home");
@@ -48,6 +49,7 @@ defineScene("logging", async ({ page, t, openPreview, findControl, captureScreen
   await findControl(t("actions.close")).click();
   await captureScreen("record-discard");
   await findControl(t("actions.discard")).click();
+  await waitForTransition();
   await findControl(t("topics:home.oneTap", { value: "250 ml", name: "Water" })).click();
   await captureScreen("home-saved");
   await openPreview("/topics/plants/log");
@@ -63,7 +65,7 @@ defineScene("timeline", async ({ page, t, openPreview, addData, findControl, cap
   await captureScreen("timeline");
   await addData({ records: [buildRecord("2027-01-14 18:00", { id: "scheduled", value: 330 })] });
   await captureScreen("timeline-scheduled");
-  await page.getByRole("button", { name: "330 ml" }).first().click();
+  await page.getByRole("button", { name: t("records:timeline.scheduled") }).click();
   await captureScreen("record-edit");
   await findControl(t("actions.save")).click();
   await captureScreen("timeline-saved");

@@ -18,8 +18,10 @@ defineScene("report", async ({ page, t, openPreview, findControl, captureScreen 
   await captureScreen("report-invalid-period");
 });
 
-defineScene("report progress", async ({ page, t, openPreview, findControl, captureScreen }) => {
+defineScene("report progress", async (scene) => {
+  const { page, t, openPreview, findControl, waitForTransition, captureScreen } = scene;
   await openPreview("/report");
+  await waitForTransition();
   await findControl(t("reports:form.allTopics"), "checkbox").click();
   // The report waits for its fonts, so a request that is never answered keeps it in progress.
   await page.route("**/*.ttf*", () => undefined);

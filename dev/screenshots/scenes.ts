@@ -26,6 +26,8 @@ type Scene = {
   openPreview(pathname?: string, options?: Record<string, string>): Promise<void>;
   addData(dataset: Dataset): Promise<void>;
   findControl(name: string, role?: Parameters<Page["getByRole"]>[0]): Locator;
+  /** Playwright scrolls the page when a click is absorbed, as it is just after a screen opens. */
+  waitForTransition(): Promise<void>;
   /** Writes `<name>-light.png` and `<name>-dark.png`. */
   captureScreen(name: string): Promise<void>;
 };
@@ -59,6 +61,7 @@ export function defineScene(title: string, runScene: (scene: Scene) => Promise<v
       },
       addData: (dataset) => page.evaluate((data) => window.preview?.addData(data), dataset),
       findControl: (name, role = "button") => page.getByRole(role, { name, exact: true }).last(),
+      waitForTransition: () => page.waitForTimeout(ANIMATION_DURATION_MS),
       async captureScreen(name) {
         await page.locator("#root :visible:not(:has(*))").first().waitFor();
         await page.waitForTimeout(ANIMATION_DURATION_MS);

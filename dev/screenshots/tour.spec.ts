@@ -1,8 +1,9 @@
 import { defineScene } from "./scenes";
 
 // One pass over the main screens, for checking a translation: `npm run screenshots -- -g tour`.
-defineScene("tour", async ({ t, openPreview, findControl, captureScreen }) => {
+defineScene("tour", async ({ t, openPreview, findControl, waitForTransition, captureScreen }) => {
   await openPreview();
+  await waitForTransition();
   await findControl(t("topics:home.oneTap", { value: "250 ml", name: "Water" })).click();
   await captureScreen("tour-home");
   await findControl(t("topics:home.addLog", { name: "Water" })).click();
