@@ -26,13 +26,13 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: "1",
+    buildNumber: "2",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     // Android would otherwise copy the database, backup code included, to the user's Google account.
     allowBackup: false,
     adaptiveIcon: {
