@@ -2,9 +2,10 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
+import type { DiscPalette } from "../theme/topicColors";
 import { useColors } from "../theme/useTheme";
 import { AppText } from "./AppText";
-import { type DiscPalette, IconDisc } from "./IconDisc";
+import { IconDisc } from "./IconDisc";
 
 type EmptyStateProps = {
   title: string;

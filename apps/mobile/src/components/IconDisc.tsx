@@ -2,10 +2,8 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { TopicPalette } from "../theme/topicColors";
+import type { DiscPalette } from "../theme/topicColors";
 import { Icon } from "./Icon";
-
-export type DiscPalette = Pick<TopicPalette, "solid" | "tint">;
 
 type IconDiscProps = { icon: LucideIcon; size: number; palette: DiscPalette };
 

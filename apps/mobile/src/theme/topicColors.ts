@@ -25,6 +25,9 @@ export type TopicPalette = {
   tint: string;
 };
 
+/** The colours of an icon on a tinted circle. */
+export type DiscPalette = Pick<TopicPalette, "solid" | "tint">;
+
 function findTopicColor(predicate: (color: TopicColor) => boolean): TopicColor {
   return TOPIC_COLORS.find(predicate) ?? TOPIC_COLORS[0];
 }

@@ -3,7 +3,7 @@ import { createContext, useContext } from "react";
 
 import { useSettings } from "../state/settingsStore";
 import { COLORS, type ColorScheme, type Colors } from "./colors";
-import { getTopicPalette, type TopicPalette } from "./topicColors";
+import { type DiscPalette, getTopicPalette, type TopicPalette } from "./topicColors";
 
 export const SchemeContext = createContext<ColorScheme>("light");
 
@@ -21,7 +21,7 @@ export function useTopicPalette(storedColor: string): TopicPalette {
 }
 
 /** For the icon of a warning. */
-export function useAccentPalette(): Pick<TopicPalette, "solid" | "tint"> {
+export function useAccentPalette(): DiscPalette {
   const { accent, accentSurface } = useColors();
   return { solid: accent, tint: accentSurface };
 }

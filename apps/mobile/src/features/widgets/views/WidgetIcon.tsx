@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { FlexWidget, SvgWidget } from "react-native-android-widget";
 
 import { createIconSvg } from "../../../theme/iconSvg";
-import type { TopicPalette } from "../../../theme/topicColors";
+import type { DiscPalette } from "../../../theme/topicColors";
 import { toHexColor } from "./widgetContext";
 
 /** AndroidSVG takes the size of the markup as pixels; the view then scales the picture to fit. */
@@ -13,7 +13,7 @@ const SVG_SIZE = 96;
 
 type WidgetIconProps = {
   icon: LucideIconData;
-  palette: Pick<TopicPalette, "solid" | "tint">;
+  palette: DiscPalette;
   size: number;
 };
 
