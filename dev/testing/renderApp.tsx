@@ -1,6 +1,6 @@
 import { App } from "@meantime/mobile/src/app/App";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, TextInput } from "react-native";
 
 import { createNodeServices } from "../nodeServices";
 
@@ -32,6 +32,13 @@ export async function pressControl(name, role = "button") {
 export async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await waitForIdle();
+}
+
+/** The labels of the inputs that take the focus within the next second. */
+export async function listFocusedLabels() {
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  return focus.mock.contexts.map((input) => input.props["aria-label"]);
 }
 
 export async function returnToForeground() {

@@ -1,7 +1,12 @@
 import { buildRecord, buildTopic, parseLocalTime } from "@meantime/dev/builders";
-import { enterText, pressControl, renderApp, waitForIdle } from "@meantime/dev/testing/renderApp";
+import {
+  enterText,
+  listFocusedLabels,
+  pressControl,
+  renderApp,
+  waitForIdle,
+} from "@meantime/dev/testing/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { TextInput } from "react-native";
 
 import { listTimelineRecords } from "../../repositories/timelineRepository";
 
@@ -27,13 +32,6 @@ function pressKeys(keys) {
 
 function listRecords({ database }) {
   return listTimelineRecords(database, { topicIds: ["water"], cursor: null, limit: 10 });
-}
-
-/** The labels of the inputs that take the focus within the next second. */
-async function listFocusedLabels() {
-  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-  return focus.mock.contexts.map((input) => input.props["aria-label"]);
 }
 
 describe("adding a record", () => {

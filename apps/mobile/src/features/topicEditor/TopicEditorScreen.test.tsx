@@ -1,7 +1,11 @@
 import { buildRecord, buildTopic } from "@meantime/dev/builders";
-import { enterText, pressControl, renderApp } from "@meantime/dev/testing/renderApp";
-import { act, screen } from "@testing-library/react-native";
-import { TextInput } from "react-native";
+import {
+  enterText,
+  listFocusedLabels,
+  pressControl,
+  renderApp,
+} from "@meantime/dev/testing/renderApp";
+import { screen } from "@testing-library/react-native";
 
 import { findTopic } from "../../repositories/topicRepository";
 
@@ -9,13 +13,6 @@ async function openEditor(topic, records) {
   const services = await renderApp({ topics: [topic], records, url: "meantime://topics/water" });
   await pressControl("Edit topic");
   return services;
-}
-
-/** The labels of the inputs that take the focus within the next second. */
-async function listFocusedLabels() {
-  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-  return focus.mock.contexts.map((input) => input.props["aria-label"]);
 }
 
 it("acceptance check 2: the water template puts a topic with its unit on Home", async () => {
