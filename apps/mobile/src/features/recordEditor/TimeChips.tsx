@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Topic } from "@meantime/domain";
+import { isScheduled, MINUTE_MS, type Topic } from "@meantime/domain";
 import { joinFacts } from "@meantime/i18n";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
@@ -27,7 +27,7 @@ export function TimeChips({ topic, value, onChange, onOpenPicker }: TimeChipsPro
   const { clock } = useServices();
   const formatter = useFormatter();
   const now = useNow();
-  const isFuture = value !== null && value > now;
+  const isFuture = value !== null && isScheduled({ loggedAt: value }, now);
   const time = joinFacts([
     formatter.formatDayAndTime(value ?? now, now),
     isFuture && t("timeline.scheduled"),
