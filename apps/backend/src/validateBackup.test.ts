@@ -97,7 +97,7 @@ describe("validateBackup", () => {
       fc.asyncProperty(mutatedBackup, fc.integer({ min: 1, max: 64 }), async (body, chunkBytes) => {
         expect(await getStatus(body, chunkBytes)).toBe(getStatusFromJsonParse(body));
       }),
-      { numRuns: 1000 },
+      { seed: 20270114, numRuns: 1000 },
     );
   });
 
